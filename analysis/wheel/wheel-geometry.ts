@@ -1,0 +1,47 @@
+/** Pixel coordinates in the photo: x to the right, y downwards. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Ellipse {
+  centerX: number;
+  centerY: number;
+  /** Semi-axis along the direction `rotationRadians`. */
+  radiusX: number;
+  /** Semi-axis perpendicular to `radiusX`. */
+  radiusY: number;
+  /** Angle from the x axis towards the y axis (clockwise on screen), as in Canvas `ellipse()`. */
+  rotationRadians: number;
+}
+
+/** How far the load compresses the sidewall between the rim and the ground. */
+export interface SidewallDeflection {
+  /** Sidewall height under the rim divided by its unloaded height: 1 is a round tyre. */
+  heightRatio: number;
+  /** Estimated standard error of `heightRatio`. */
+  standardError: number;
+}
+
+export interface WheelGeometry {
+  imageWidth: number;
+  imageHeight: number;
+  /** The rim's outer edge, where the sidewall begins. It may extend outside the photo. */
+  rim: Ellipse;
+  /** The unloaded sidewall's outer edge. It may extend outside the photo. */
+  tyre: Ellipse;
+  /** Null when the contact with the ground is outside the photo or hidden. */
+  deflection: SidewallDeflection | null;
+}
+
+/** Returns the point of `ellipse` at the parametric angle `angleRadians`. */
+export function getEllipsePoint(ellipse: Ellipse, angleRadians: number): Point {
+  const localX = ellipse.radiusX * Math.cos(angleRadians);
+  const localY = ellipse.radiusY * Math.sin(angleRadians);
+  const cosine = Math.cos(ellipse.rotationRadians);
+  const sine = Math.sin(ellipse.rotationRadians);
+  return {
+    x: ellipse.centerX + localX * cosine - localY * sine,
+    y: ellipse.centerY + localX * sine + localY * cosine,
+  };
+}
