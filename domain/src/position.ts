@@ -1,0 +1,13 @@
+import { z } from 'zod';
+
+export const POSITIONS = ['FL', 'FR', 'RL', 'RR'] as const;
+export const positionSchema = z.enum(POSITIONS);
+export type Position = z.infer<typeof positionSchema>;
+
+/** Left and right are as seen from the driver's seat. */
+export const POSITION_LABELS: Record<Position, string> = {
+  FL: 'Front left',
+  FR: 'Front right',
+  RL: 'Rear left',
+  RR: 'Rear right',
+};

@@ -1,0 +1,28 @@
+import { defineConfig } from 'vitest/config';
+
+function defineProject(name: string, timeoutMs: number, globalSetup: string[] = []) {
+  return {
+    extends: true as const,
+    test: {
+      name,
+      include: [`test/${name}/**/*.test.ts`],
+      testTimeout: timeoutMs,
+      hookTimeout: timeoutMs,
+      globalSetup,
+    },
+  };
+}
+
+export default defineConfig({
+  resolve: { alias: { '@': import.meta.dirname } },
+  test: {
+    reporters: ['verbose'],
+    projects: [
+      defineProject('unit', 30_000),
+      defineProject('analysis', 120_000),
+      defineProject('api', 60_000, ['test/api/global-setup.ts']),
+      defineProject('s3', 120_000),
+      defineProject('real-photos', 900_000),
+    ],
+  },
+});
