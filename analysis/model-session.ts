@@ -1,0 +1,26 @@
+import { fileURLToPath } from 'node:url';
+
+import { InferenceSession } from 'onnxruntime-node';
+
+export interface InferenceOptions {
+  /** Threads that one inference may use. */
+  threadCount: number;
+}
+
+/** Opens `fileName` from analysis/models/ on the CPU. */
+export function openModelSession(
+  fileName: string,
+  { threadCount }: InferenceOptions,
+): Promise<InferenceSession> {
+  // ONNX Runtime reads this when the first session creates its environment.
+  process.env.ORT_DISABLE_TELEMETRY = '1';
+
+  const modelPath = fileURLToPath(new URL(`./models/${fileName}`, import.meta.url));
+  return InferenceSession.create(modelPath, {
+    executionProviders: ['cpu'],
+    intraOpNumThreads: threadCount,
+    interOpNumThreads: 1,
+    // Spinning pool threads would take CPU time from sharp and from the other sessions.
+    extra: { session: { intra_op: { allow_spinning: '0' } } },
+  });
+}
