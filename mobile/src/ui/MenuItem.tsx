@@ -1,0 +1,44 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { colors, sizes, spacing } from '../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+interface MenuItemProps {
+  icon: IconName;
+  label: string;
+  description?: string;
+  /** True when `onPress` opens a web page. */
+  isExternal?: boolean;
+  onPress: () => void;
+}
+
+/** A row for `ListCard`. */
+export function MenuItem({ icon, label, description, isExternal, onPress }: MenuItemProps) {
+  return (
+    <Pressable
+      role={isExternal ? 'link' : 'button'}
+      onPress={onPress}
+      style={({ pressed }) => [styles.item, pressed && styles.pressed]}
+    >
+      <Icon name={icon} color={colors.brand} />
+      <View style={styles.content}>
+        <AppText variant="strong">{label}</AppText>
+        {description !== undefined && <AppText variant="label">{description}</AppText>}
+      </View>
+      <Icon name={isExternal ? 'external-link' : 'chevron-right'} color={colors.textMuted} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  pressed: { opacity: 0.6 },
+  content: { flex: 1 },
+});

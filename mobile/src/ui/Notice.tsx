@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing, tones, type Tone } from '../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+const DEFAULT_ICONS: Record<Tone, IconName> = {
+  neutral: 'info',
+  brand: 'info',
+  success: 'check-circle',
+  warning: 'alert-circle',
+  danger: 'alert-triangle',
+};
+
+interface NoticeProps {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  /** Actions, rendered below the message. */
+  children?: ReactNode;
+}
+
+export function Notice({ message, title, tone = 'neutral', icon, children }: NoticeProps) {
+  const { fill, border, text } = tones[tone];
+  return (
+    <View style={[styles.notice, { backgroundColor: fill, borderColor: border }]}>
+      <View
+        accessible
+        role={tone === 'danger' ? 'alert' : undefined}
+        aria-live="polite"
+        style={styles.row}
+      >
+        <View style={styles.icon}>
+          <Icon name={icon ?? DEFAULT_ICONS[tone]} color={text} />
+        </View>
+        <View style={styles.content}>
+          {title !== undefined && (
+            <AppText variant="strong" color={text}>
+              {title}
+            </AppText>
+          )}
+          <AppText style={styles.message}>{message}</AppText>
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { gap: spacing.md, padding: spacing.md, borderRadius: radii.lg, borderWidth: 1 },
+  row: { flexDirection: 'row', gap: 10 },
+  icon: { paddingTop: 2 },
+  content: { flex: 1, gap: 2 },
+  message: { fontSize: 14, lineHeight: 21 },
+});

@@ -1,0 +1,92 @@
+import { useEffect, useState, type Ref } from 'react';
+import { AccessibilityInfo, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { colors, fonts, radii, sizes, spacing, tones } from '../theme';
+import { AppText } from './AppText';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** Shown below the input while there is no `errorMessage`. */
+  hint?: string;
+  errorMessage?: string;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hint,
+  errorMessage,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const [isFocused, setIsFocused] = useState(false);
+
+  useEffect(() => {
+    if (errorMessage) AccessibilityInfo.announceForAccessibility(errorMessage);
+  }, [errorMessage]);
+
+  return (
+    <View style={styles.field}>
+      <AppText aria-hidden variant="label">
+        {label}
+      </AppText>
+      <TextInput
+        aria-label={label}
+        accessibilityHint={errorMessage ?? hint}
+        keyboardAppearance="dark"
+        placeholderTextColor={colors.textMuted}
+        selectionColor={colors.brand}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          isFocused && styles.focused,
+          errorMessage !== undefined && styles.invalid,
+          style,
+        ]}
+        {...inputProps}
+      />
+      {errorMessage !== undefined && (
+        <AppText role="alert" variant="label" color={tones.danger.text}>
+          {errorMessage}
+        </AppText>
+      )}
+      {errorMessage === undefined && hint !== undefined && (
+        <AppText variant="label">{hint}</AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  input: {
+    minHeight: sizes.control,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    color: colors.text,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+  },
+  multiline: { minHeight: 140, textAlignVertical: 'top' },
+  focused: {
+    borderColor: colors.brand,
+    outlineColor: colors.brand,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+  },
+  invalid: { borderColor: colors.danger, outlineColor: colors.danger },
+});
