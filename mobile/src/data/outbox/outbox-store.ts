@@ -1,0 +1,72 @@
+import { create } from 'zustand';
+
+import { documentStore } from '../../services/file-stores';
+import { loadJson, saveJson } from '../../services/json-storage';
+import { getAccountPath } from '../account-storage';
+import { requireUserId, useSession } from '../session';
+import { outboxSchema, type Outbox, type QueueItem } from './outbox-schema';
+
+const EMPTY_OUTBOX: Outbox = { queue: [], drafts: {} };
+
+/** The signed-in account's data that the server does not have yet. */
+export const useOutbox = create<Outbox>(() => EMPTY_OUTBOX);
+
+let previousUpdate: Promise<unknown> = Promise.resolve();
+
+function getOutboxKey(userId: string): string {
+  return getAccountPath(userId, 'outbox.v1');
+}
+
+function listPhotoPaths({ queue, drafts }: Outbox): string[] {
+  const queuedPhotoSets = queue.flatMap((item) =>
+    item.kind === 'inspection' ? [item.photos] : [],
+  );
+  return [...queuedPhotoSets, ...Object.values(drafts)]
+    .flatMap((photos) => Object.values(photos))
+    .map((photo) => photo.path);
+}
+
+async function applyUpdate(userId: string, update: (outbox: Outbox) => Outbox): Promise<void> {
+  if (requireUserId() !== userId) throw new Error(`The outbox of user ${userId} is closed.`);
+  const previousOutbox = useOutbox.getState();
+  const nextOutbox = update(previousOutbox);
+  await saveJson(getOutboxKey(userId), nextOutbox);
+  if (useSession.getState().userId === userId) useOutbox.setState(nextOutbox);
+
+  const referencedPaths = new Set(listPhotoPaths(nextOutbox));
+  const unreferencedPaths = listPhotoPaths(previousOutbox).filter(
+    (path) => !referencedPaths.has(path),
+  );
+  await Promise.all(unreferencedPaths.map((path) => documentStore.deletePath(path)));
+}
+
+export async function openOutbox(userId: string): Promise<void> {
+  useOutbox.setState((await loadJson(getOutboxKey(userId), outboxSchema)) ?? EMPTY_OUTBOX);
+}
+
+export function closeOutbox(): void {
+  useOutbox.setState(EMPTY_OUTBOX);
+}
+
+/**
+ * Runs updates one at a time. The state changes only after the row is written, and photo files are
+ * deleted only after no row refers to them.
+ */
+export function updateOutbox(update: (outbox: Outbox) => Outbox): Promise<void> {
+  const userId = requireUserId();
+  const completion = Promise.allSettled([previousUpdate]).then(() => applyUpdate(userId, update));
+  previousUpdate = completion;
+  return completion;
+}
+
+export function getQueueItem(itemId: string): QueueItem | undefined {
+  return useOutbox.getState().queue.find(({ id }) => id === itemId);
+}
+
+export function useQueue(): QueueItem[] {
+  return useOutbox((outbox) => outbox.queue);
+}
+
+export function useQueueItem(itemId: string): QueueItem | undefined {
+  return useOutbox((outbox) => outbox.queue.find(({ id }) => id === itemId));
+}

@@ -1,0 +1,15 @@
+import { Platform, TurboModuleRegistry } from 'react-native';
+import type SimpleToast from 'react-native-simple-toast';
+
+import { showInAppToast } from './in-app-toast';
+
+export function showToast(message: string): void {
+  // Expo Go lacks the iOS native module.
+  if (Platform.OS === 'ios' && !TurboModuleRegistry.get('RNSimpleToast')) {
+    showInAppToast(message);
+    return;
+  }
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- a static import throws without the native module
+  const toast: typeof SimpleToast = require('react-native-simple-toast').default;
+  toast.show(message, toast.LONG);
+}

@@ -1,0 +1,1 @@
+export { showInAppToast as showToast } from './in-app-toast';
