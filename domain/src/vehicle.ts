@@ -55,11 +55,14 @@ export type VehicleCreation = z.infer<typeof vehicleCreationSchema>;
 export const vehiclePatchSchema = vehicleFieldsSchema.partial();
 export type VehiclePatch = z.infer<typeof vehiclePatchSchema>;
 
+/** Describes the tyre that is fitted at a position now, wherever its inspections were captured. */
 export const positionStatusSchema = z.object({
   /** The newest inspection in status `done`. */
   latestInspection: inspectionSchema.nullable(),
   /** The newest inspection, if it is not `done`. */
   unfinishedInspection: inspectionSchema.nullable(),
+  /** An unresolved `seek_professional` inspection that precedes a better `latestInspection`. */
+  standingWarning: inspectionSchema.nullable(),
 });
 export type PositionStatus = z.infer<typeof positionStatusSchema>;
 

@@ -1,0 +1,84 @@
+import { z } from 'zod';
+
+import { normaliseSingleLineText } from '../text';
+
+export const DEPTH_UNITS = ['mm', '32nds'] as const;
+export const depthUnitSchema = z.enum(DEPTH_UNITS);
+export type DepthUnit = z.infer<typeof depthUnitSchema>;
+
+export const ADVISORY_DEPTH_MM = 3;
+export const MINIMUM_DEPTH_MM = 1.6;
+export const MAX_DEPTH_MM = 20;
+export const MM_PER_32ND = 25.4 / 32;
+
+export interface Depth {
+  depthMm: number;
+  /** The unit that the driver measured in; used for display only. */
+  unit: DepthUnit;
+}
+
+export type DepthLevel = 'adequate' | 'low' | 'worn_out';
+
+const DECIMAL = '(\\d+\\.?\\d*|\\.\\d+)';
+const INCH_SUFFIX = "(?:\"|”|''|′′|in\\.?|inch(?:es)?)?";
+const BARE_NUMBER_PATTERN = new RegExp(`^${DECIMAL}$`);
+const MILLIMETRES_PATTERN = new RegExp(`^${DECIMAL} ?(?:mm\\.?|millimet(?:re|er)s?)$`);
+const THIRTY_SECONDS_PATTERN = new RegExp(`^${DECIMAL} 32nds?$`);
+const INCH_FRACTION_PATTERN = new RegExp(
+  `^${DECIMAL} ?[/⁄] ?(32|16|8|4)(?:nds?|ths?)? ?${INCH_SUFFIX}$`,
+);
+
+function createDepth(value: number, unit: DepthUnit): Depth {
+  const depthMm = unit === 'mm' ? value : value * MM_PER_32ND;
+  return { depthMm: roundDepth(depthMm), unit };
+}
+
+/** Rounds to 0.01 mm, the resolution of a digital gauge. */
+export function roundDepth(depthMm: number): number {
+  return Math.round(depthMm * 100) / 100;
+}
+
+/** Parses a gauge reading. A unit in `text` overrides `defaultUnit`. Returns null on a syntax error. */
+export function parseDepth(text: string, defaultUnit: DepthUnit): Depth | null {
+  const normalisedText = normaliseSingleLineText(text)
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(',', '.');
+
+  if (BARE_NUMBER_PATTERN.test(normalisedText)) {
+    return createDepth(Number(normalisedText), defaultUnit);
+  }
+  const millimetres = MILLIMETRES_PATTERN.exec(normalisedText);
+  if (millimetres) return createDepth(Number(millimetres[1]), 'mm');
+
+  const thirtySeconds = THIRTY_SECONDS_PATTERN.exec(normalisedText);
+  if (thirtySeconds) return createDepth(Number(thirtySeconds[1]), '32nds');
+
+  const fraction = INCH_FRACTION_PATTERN.exec(normalisedText);
+  return fraction ? createDepth((32 * Number(fraction[1])) / Number(fraction[2]), '32nds') : null;
+}
+
+/** Formats as `4.0 mm`, `2.96 mm` or `4/32 in`. */
+export function formatDepth({ depthMm, unit }: Depth): string {
+  if (unit === '32nds') return `${Number((depthMm / MM_PER_32ND).toFixed(1))}/32 in`;
+  return `${depthMm.toFixed(2).replace(/0$/, '')} mm`;
+}
+
+export function getDepthLevel(depthMm: number): DepthLevel {
+  if (depthMm <= MINIMUM_DEPTH_MM) return 'worn_out';
+  return depthMm < ADVISORY_DEPTH_MM ? 'low' : 'adequate';
+}
+
+export const DEPTH_WARNINGS: Record<
+  Exclude<DepthLevel, 'adequate'>,
+  { title: string; advice: string }
+> = {
+  low: {
+    title: `Tread under ${ADVISORY_DEPTH_MM} mm`,
+    advice: 'Plan a replacement, and take care in the wet.',
+  },
+  worn_out: {
+    title: `Tread at or under ${MINIMUM_DEPTH_MM} mm`,
+    advice: `Have it replaced before you drive. ${MINIMUM_DEPTH_MM} mm is the legal minimum in most countries.`,
+  },
+};

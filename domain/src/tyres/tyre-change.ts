@@ -1,0 +1,76 @@
+import { z } from 'zod';
+
+import { POSITIONS, positionSchema } from '../position';
+import { createNullableTextSchema } from '../text';
+import { recordTimeSchema } from './record-time';
+import { tyreIdSchema } from './tyre-id';
+
+export const SET_NAME_MAX_LENGTH = 24;
+
+function hasUniqueValues(values: readonly string[]): boolean {
+  return new Set(values).size === values.length;
+}
+
+const rotationSchema = z.object({
+  kind: z.literal('rotation'),
+  /** Maps each source position to its destination. */
+  moves: z
+    .record(positionSchema, positionSchema)
+    .refine(
+      (moves) => hasUniqueValues(Object.values(moves)),
+      'Two tyres are on the same corner. Give each its own.',
+    )
+    .refine(
+      (moves) => POSITIONS.some((position) => moves[position] !== position),
+      'Move at least two tyres.',
+    ),
+});
+export type RotationMoves = z.infer<typeof rotationSchema>['moves'];
+
+const replacementSchema = z.object({
+  kind: z.literal('replacement'),
+  positions: z
+    .array(positionSchema)
+    .min(1, 'Choose at least one tyre.')
+    .refine(hasUniqueValues, 'Choose each corner only once.'),
+  setName: createNullableTextSchema(SET_NAME_MAX_LENGTH).default(null),
+});
+
+const refitSchema = z.object({
+  kind: z.literal('refit'),
+  fittings: z
+    .array(z.object({ tyreId: tyreIdSchema, position: positionSchema }))
+    .min(1, 'Choose at least one tyre to put back on.')
+    .refine(
+      (fittings) => hasUniqueValues(fittings.map((fitting) => fitting.position)),
+      'Two tyres are on the same corner. Give each its own.',
+    )
+    .refine(
+      (fittings) => hasUniqueValues(fittings.map((fitting) => fitting.tyreId)),
+      'A tyre can go on only one corner.',
+    ),
+});
+
+export const tyreOperationSchema = z.discriminatedUnion('kind', [
+  rotationSchema,
+  replacementSchema,
+  refitSchema,
+]);
+export type TyreOperation = z.infer<typeof tyreOperationSchema>;
+
+/** A client-generated `id` makes the request idempotent. `changedAt` defaults to now. */
+export const tyreChangeInputSchema = z.object({
+  id: z.uuid().optional(),
+  operation: tyreOperationSchema,
+  changedAt: recordTimeSchema.optional(),
+});
+export type TyreChangeInput = z.infer<typeof tyreChangeInputSchema>;
+
+export const tyreChangeSchema = z.object({
+  id: z.uuid(),
+  operation: tyreOperationSchema,
+  /** The change applies to records at or after this time. */
+  changedAt: z.iso.datetime(),
+  createdAt: z.iso.datetime(),
+});
+export type TyreChange = z.infer<typeof tyreChangeSchema>;

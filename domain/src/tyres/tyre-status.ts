@@ -1,0 +1,48 @@
+import type { Inspection } from '../inspection';
+import type { PositionStatus } from '../vehicle';
+import { findConfirmation, type Confirmation } from './confirmation';
+import { wasFittedAt, type TyreTimeline } from './fitment';
+import { compareTimes } from './record-time';
+
+/** Selects one tyre's inspections, newest first, from `inspections` of its vehicle. */
+export function selectTyreInspections(
+  tyre: Pick<TyreTimeline, 'fitments'>,
+  inspections: readonly Inspection[],
+): Inspection[] {
+  return inspections
+    .filter(({ position, capturedAt }) => wasFittedAt(tyre, position, capturedAt))
+    .sort(
+      (first, second) =>
+        compareTimes(second.capturedAt, first.capturedAt) || second.id.localeCompare(first.id),
+    );
+}
+
+/** `tyreInspections` are newest first. Confirming the newest warning also resolves earlier ones. */
+export function computeTyreStatus(
+  tyreInspections: readonly Inspection[],
+  confirmations: readonly Confirmation[],
+): PositionStatus {
+  const newestInspection = tyreInspections.at(0) ?? null;
+  const latestInspection = tyreInspections.find(({ status }) => status === 'done') ?? null;
+  const warning = findNewestWarning(tyreInspections);
+  const isWarningResolved = findWarningConfirmation(tyreInspections, confirmations) !== null;
+
+  return {
+    latestInspection,
+    unfinishedInspection: newestInspection === latestInspection ? null : newestInspection,
+    standingWarning: warning === latestInspection || isWarningResolved ? null : warning,
+  };
+}
+
+export function findWarningConfirmation(
+  tyreInspections: readonly Inspection[],
+  confirmations: readonly Confirmation[],
+): Confirmation | null {
+  const warning = findNewestWarning(tyreInspections);
+  if (warning === null) return null;
+  return findConfirmation(confirmations, warning.id, 'seen_by_professional') ?? null;
+}
+
+function findNewestWarning(tyreInspections: readonly Inspection[]): Inspection | null {
+  return tyreInspections.find(({ overall }) => overall === 'seek_professional') ?? null;
+}
