@@ -1,14 +1,12 @@
+import { MAX_LONG_SIDE_PX } from '@treadlight/domain/photo-size';
 import sharp, { type Sharp } from 'sharp';
 
 import type { RgbImage } from './rgb-image';
 
-/** The app uploads at this size; larger files are reduced so that analysis time is bounded. */
-const MAX_SIDE_PX = 1600;
-
-/** Decodes a photo to upright sRGB. Every analysis stage reads the returned pixels. */
+/** Decodes a photo to upright sRGB, at most upload size. Every stage reads these pixels. */
 export async function decodePhoto(encodedPhoto: Uint8Array): Promise<RgbImage> {
   const pipeline = sharp(encodedPhoto, { autoOrient: true })
-    .resize(MAX_SIDE_PX, MAX_SIDE_PX, { fit: 'inside', withoutEnlargement: true })
+    .resize(MAX_LONG_SIDE_PX, MAX_LONG_SIDE_PX, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' });
   return renderRgbImage(pipeline);
 }

@@ -24,3 +24,9 @@ export function openModelSession(
     extra: { session: { intra_op: { allow_spinning: '0' } } },
   });
 }
+
+export function getFloatOutput(outputs: InferenceSession.ReturnType, name: string): Float32Array {
+  const data = outputs[name]?.data;
+  if (!(data instanceof Float32Array)) throw new Error(`Model has no float32 output "${name}"`);
+  return data;
+}
