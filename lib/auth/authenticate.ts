@@ -1,0 +1,27 @@
+import { eq } from 'drizzle-orm';
+
+import type { ApiContext } from '../context';
+import { sessions } from '../db/schema/auth';
+import { ProblemError } from '../problem-error';
+import { verifyToken } from './tokens';
+
+export function createUnauthenticatedError(): ProblemError {
+  return new ProblemError('unauthenticated', 'Sign in to continue.');
+}
+
+/** Returns the user's id. The session lookup revokes access tokens on sign-out and account deletion. */
+export async function authenticateRequest(
+  { database, settings }: ApiContext,
+  request: Request,
+): Promise<string> {
+  const token = /^Bearer +(\S+)$/i.exec(request.headers.get('Authorization') ?? '')?.[1];
+  const claims = token ? await verifyToken(settings, 'access', token) : null;
+  if (!claims) throw createUnauthenticatedError();
+
+  const [session] = await database
+    .select({ userId: sessions.userId })
+    .from(sessions)
+    .where(eq(sessions.id, claims.sessionId));
+  if (!session) throw createUnauthenticatedError();
+  return session.userId;
+}

@@ -1,0 +1,30 @@
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+
+import { createTimestampColumn } from './columns';
+import { createOwnerColumn, createOwnerPolicy } from './ownership';
+import { users } from './users';
+
+export const signInCodes = pgTable('sign_in_codes', {
+  emailHash: text().primaryKey(),
+  codeHash: text().notNull(),
+  attemptCount: integer().notNull().default(0),
+  expiresAt: createTimestampColumn().notNull(),
+}).enableRLS();
+
+/** One row for each sign-in, holding the hashes of its two newest refresh tokens. */
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid().primaryKey(),
+    userId: createOwnerColumn().references(() => users.id, { onDelete: 'cascade' }),
+    currentTokenHash: text().notNull(),
+    previousTokenHash: text(),
+    createdAt: createTimestampColumn().notNull().defaultNow(),
+    expiresAt: createTimestampColumn().notNull(),
+  },
+  (table) => [
+    index('sessions_user_index').on(table.userId),
+    index('sessions_expiry_index').on(table.expiresAt),
+    createOwnerPolicy(table.userId),
+  ],
+);

@@ -1,0 +1,23 @@
+import type { Problem, ProblemCode } from '@treadlight/domain/problem';
+
+interface ProblemOptions extends Pick<Problem, 'fieldErrors' | 'resetsOn'>, ErrorOptions {
+  retryAfterSeconds?: number;
+}
+
+/** An expected rejection, sent as problem details. The app shows `detail` to the driver. */
+export class ProblemError extends Error {
+  override name = 'ProblemError';
+
+  constructor(
+    readonly code: ProblemCode,
+    detail: string,
+    readonly options: ProblemOptions = {},
+  ) {
+    super(detail, options);
+  }
+}
+
+/** `resourceLabel` is the driver's word for the resource, such as "vehicle" or "check". */
+export function createNotFoundError(resourceLabel: string): ProblemError {
+  return new ProblemError('not_found', `We couldn't find that ${resourceLabel}.`);
+}

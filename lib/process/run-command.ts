@@ -1,0 +1,23 @@
+import nextEnvironment from '@next/env';
+
+import { OperatorError } from './operator-error';
+
+/** Loads `.env`, runs `main`, and exits with status 1 on an `OperatorError`. */
+export async function runCommand(main: () => Promise<void>): Promise<void> {
+  nextEnvironment.loadEnvConfig(process.cwd());
+  try {
+    await main();
+  } catch (error) {
+    if (!(error instanceof OperatorError)) throw error;
+    console.error(error.message);
+    process.exit(1);
+  }
+}
+
+/** The listeners stay installed because npm forwards a terminal's signal a second time. */
+export function waitForShutdownSignal(): Promise<NodeJS.Signals> {
+  return new Promise((resolve) => {
+    process.on('SIGINT', resolve);
+    process.on('SIGTERM', resolve);
+  });
+}
