@@ -56,7 +56,7 @@ function evictInspections(isDeleted: (inspection: Inspection) => boolean): void 
 
 export function cacheAccount(account: Account): void {
   queryClient.setQueryData(ACCOUNT_KEY, account);
-  invalidateServerQueries();
+  void invalidateServerQueries();
 }
 
 export function cacheVehicle(vehicle: Vehicle): void {
@@ -65,14 +65,14 @@ export function cacheVehicle(vehicle: Vehicle): void {
       ? vehicles.map((cached) => (cached.id === vehicle.id ? vehicle : cached))
       : [...vehicles, vehicle],
   );
-  invalidateServerQueries();
+  void invalidateServerQueries();
 }
 
 export function evictVehicle(vehicleId: string): void {
   updateVehicles((vehicles) => vehicles.filter(({ id }) => id !== vehicleId));
   evictInspections((inspection) => inspection.vehicleId === vehicleId);
   queryClient.removeQueries({ predicate: ({ queryHash }) => queryHash.includes(vehicleId) });
-  invalidateServerQueries();
+  void invalidateServerQueries();
 }
 
 export function cacheInspection(inspection: Inspection): void {
@@ -84,14 +84,14 @@ export function cacheInspection(inspection: Inspection): void {
       upsertInPages(list, inspection),
     );
   }
-  invalidateServerQueries();
+  void invalidateServerQueries();
 }
 
 export function evictInspection(deleted: Inspection): void {
   const omitDeleted = (inspection: Inspection | null) =>
     inspection?.id === deleted.id ? null : inspection;
   const updateStatus = (status: PositionStatus) => ({
-    ...status,
+    standingWarning: omitDeleted(status.standingWarning),
     latestInspection: omitDeleted(status.latestInspection),
     unfinishedInspection: omitDeleted(status.unfinishedInspection),
   });
@@ -99,14 +99,14 @@ export function evictInspection(deleted: Inspection): void {
     vehicles.map((vehicle) => updatePositionStatus(vehicle, deleted, updateStatus)),
   );
   evictInspections(({ id }) => id === deleted.id);
-  invalidateServerQueries();
+  void invalidateServerQueries();
 }
 
 /** Searches the vehicle list and the history lists, which hold complete inspections. */
 export function findListedInspection(inspectionId: string): Inspection | undefined {
   const positionInspections = (queryClient.getQueryData<Vehicle[]>(VEHICLES_KEY) ?? [])
     .flatMap((vehicle) => Object.values(vehicle.positions))
-    .flatMap((status) => [status.latestInspection, status.unfinishedInspection])
+    .flatMap((status) => Object.values(status))
     .filter((inspection) => inspection !== null);
   const historyInspections = queryClient
     .getQueriesData<InspectionPages>({ queryKey: INSPECTION_LISTS_KEY })

@@ -26,7 +26,7 @@ export function isServerQuery({ queryKey }: Query): boolean {
   return queryKey[0] !== DEVICE_KEY_PREFIX;
 }
 
-/** Marks all server data as stale and refetches the mounted queries in the background. */
-export function invalidateServerQueries(): void {
-  void queryClient.invalidateQueries({ predicate: isServerQuery });
+/** Marks all server data as stale and refetches the mounted queries. Never rejects. */
+export function invalidateServerQueries(): Promise<void> {
+  return queryClient.invalidateQueries({ predicate: isServerQuery });
 }

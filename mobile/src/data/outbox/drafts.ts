@@ -2,6 +2,7 @@ import type { PhotoStep } from '@treadlight/domain/analysis';
 import type { Inspection } from '@treadlight/domain/inspection';
 import type { PhotoSize } from '@treadlight/domain/photo-size';
 import type { Position } from '@treadlight/domain/position';
+import { min } from 'date-fns/min';
 
 import { createId } from '../../services/create-id';
 import { documentStore } from '../../services/file-stores';
@@ -27,6 +28,11 @@ function omitDraft(drafts: Outbox['drafts'], target: DraftTarget): Outbox['draft
   return Object.fromEntries(Object.entries(drafts).filter(([key]) => key !== getDraftKey(target)));
 }
 
+/** A draft can be submitted days later; the inspection must not look newer than its photos. */
+function getEarliestCaptureTime(photos: LocalPhotos): string {
+  return min(Object.values(photos).map((photo) => photo.capturedAt)).toISOString();
+}
+
 export function useDraftPhotos(target: DraftTarget): LocalPhotos {
   return useOutbox((outbox) => outbox.drafts[getDraftKey(target)] ?? NO_PHOTOS);
 }
@@ -39,9 +45,10 @@ export async function saveDraftPhoto(
   const id = createId();
   const path = getAccountPath(requireUserId(), 'outbox', `${id}.jpg`);
   await documentStore.importFile(uri, path);
+  const photo = { id, path, width, height, capturedAt: new Date().toISOString() };
   const draftKey = getDraftKey(target);
   await updateOutbox(({ queue, drafts }) => {
-    const photos = { ...drafts[draftKey], [step]: { id, path, width, height } };
+    const photos = { ...drafts[draftKey], [step]: photo };
     return { queue, drafts: { ...drafts, [draftKey]: photos } };
   });
 }
@@ -65,7 +72,7 @@ export async function submitDraft(target: DraftTarget): Promise<string> {
       rejection: null,
       vehicleId,
       position,
-      capturedAt: retakenInspection?.capturedAt ?? queuedAt,
+      capturedAt: retakenInspection?.capturedAt ?? getEarliestCaptureTime(photos),
       photos,
       serverPhotos: retakenInspection?.photos ?? null,
     };

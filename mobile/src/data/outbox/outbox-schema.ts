@@ -13,6 +13,7 @@ const localPhotoSchema = z.object({
   path: z.string(),
   width: z.int(),
   height: z.int(),
+  capturedAt: z.iso.datetime(),
 });
 export type LocalPhoto = z.infer<typeof localPhotoSchema>;
 

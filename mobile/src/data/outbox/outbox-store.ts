@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import { documentStore } from '../../services/file-stores';
 import { loadJson, saveJson } from '../../services/json-storage';
+import { createSerialExecutor } from '../../services/serial-executor';
 import { getAccountPath } from '../account-storage';
 import { requireUserId, useSession } from '../session';
 import { outboxSchema, type Outbox, type QueueItem } from './outbox-schema';
@@ -11,7 +12,7 @@ const EMPTY_OUTBOX: Outbox = { queue: [], drafts: {} };
 /** The signed-in account's data that the server does not have yet. */
 export const useOutbox = create<Outbox>(() => EMPTY_OUTBOX);
 
-let previousUpdate: Promise<unknown> = Promise.resolve();
+const runSerially = createSerialExecutor();
 
 function getOutboxKey(userId: string): string {
   return getAccountPath(userId, 'outbox.v1');
@@ -54,9 +55,7 @@ export function closeOutbox(): void {
  */
 export function updateOutbox(update: (outbox: Outbox) => Outbox): Promise<void> {
   const userId = requireUserId();
-  const completion = Promise.allSettled([previousUpdate]).then(() => applyUpdate(userId, update));
-  previousUpdate = completion;
-  return completion;
+  return runSerially(() => applyUpdate(userId, update));
 }
 
 export function getQueueItem(itemId: string): QueueItem | undefined {

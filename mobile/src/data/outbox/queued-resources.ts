@@ -6,7 +6,11 @@ import type { QueuedInspection, QueuedVehicle, QueueItem, Rejection } from './ou
 
 // Presents queue items in the API's types, so that screens render them like server data.
 
-const UNCHECKED: PositionStatus = { latestInspection: null, unfinishedInspection: null };
+const UNCHECKED: PositionStatus = {
+  latestInspection: null,
+  unfinishedInspection: null,
+  standingWarning: null,
+};
 
 export function convertToVehicle({ id, queuedAt, fields }: QueuedVehicle): Vehicle {
   return {

@@ -1,0 +1,3 @@
+import { CaptureScreen } from '../src/features/capture/CaptureScreen';
+
+export default CaptureScreen;

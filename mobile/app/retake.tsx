@@ -1,0 +1,3 @@
+import { RetakeScreen } from '../src/features/capture/RetakeScreen';
+
+export default RetakeScreen;
