@@ -1,0 +1,3 @@
+import { WalkRoundScreen } from '../src/features/walk-round/WalkRoundScreen';
+
+export default WalkRoundScreen;

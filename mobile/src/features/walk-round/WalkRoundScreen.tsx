@@ -1,0 +1,77 @@
+import { countRemainingScans } from '@treadlight/domain/plan';
+import type { Position } from '@treadlight/domain/position';
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { CaptureFlow } from '../capture/CaptureFlow';
+import { RestrictionScreen } from '../capture/RestrictionScreen';
+import { describeExhaustedAllowance, VEHICLE_READ_ONLY } from '../plan/restrictions';
+import { VehicleLoader, type LoadedVehicle } from '../vehicle/VehicleLoader';
+import { listWalkEntries, type PositionOutcome, type WalkEntry } from './walk-round';
+import { WalkOverview } from './WalkOverview';
+
+export function WalkRoundScreen() {
+  return <VehicleLoader>{(loaded) => <WalkRoundFlow {...loaded} />}</VehicleLoader>;
+}
+
+function findNextPosition(entries: WalkEntry[]): Position | undefined {
+  return entries.find(({ state }) => state === 'next')?.position;
+}
+
+function WalkRoundFlow({ vehicle, entitlement }: LoadedVehicle) {
+  const { plan } = entitlement;
+  const remainingScanCount = countRemainingScans(entitlement);
+  // Captured once, because the live count fluctuates while an upload moves from the queue to the server.
+  const [initialScanCount] = useState(remainingScanCount);
+  const scanBudget = Math.max(initialScanCount, remainingScanCount);
+  const [outcomes, setOutcomes] = useState<Partial<Record<Position, PositionOutcome>>>({});
+  const [isCapturing, setIsCapturing] = useState(false);
+
+  const openVehicle = () => router.dismissTo(`/vehicles/${vehicle.id}`);
+
+  function recordOutcome(position: Position, outcome: PositionOutcome) {
+    const nextOutcomes = { ...outcomes, [position]: outcome };
+    if (findNextPosition(listWalkEntries({ plan, scanBudget, outcomes: nextOutcomes }))) {
+      setOutcomes(nextOutcomes);
+      setIsCapturing(false);
+    } else {
+      openVehicle();
+    }
+  }
+
+  const entries = listWalkEntries({ plan, scanBudget, outcomes });
+  const position = findNextPosition(entries);
+
+  if (vehicle.isReadOnly || !position) {
+    const restriction = vehicle.isReadOnly
+      ? VEHICLE_READ_ONLY
+      : describeExhaustedAllowance(entitlement);
+    return <RestrictionScreen restriction={restriction} onClose={openVehicle} />;
+  }
+
+  if (isCapturing) {
+    return (
+      <CaptureFlow
+        vehicle={vehicle}
+        entitlement={entitlement}
+        position={position}
+        onSubmitted={(inspectionId) =>
+          recordOutcome(position, { state: 'submitted', inspectionId })
+        }
+        onClose={() => setIsCapturing(false)}
+      />
+    );
+  }
+
+  return (
+    <WalkOverview
+      vehicleNickname={vehicle.nickname}
+      entries={entries}
+      nextPosition={position}
+      remainingScanCount={remainingScanCount}
+      onCapture={() => setIsCapturing(true)}
+      onSkip={() => recordOutcome(position, { state: 'skipped' })}
+      onFinish={openVehicle}
+    />
+  );
+}
