@@ -1,0 +1,36 @@
+import { formatUtcDate } from '@treadlight/domain/utc-date';
+import type { Vehicle } from '@treadlight/domain/vehicle';
+
+import { useNow } from '../../services/clock';
+import { AppText } from '../../ui/AppText';
+import { ShareButton } from './ShareButton';
+
+/** Renders nothing until the vehicle has a result. */
+export function VehicleReportButton({ vehicle }: { vehicle: Vehicle }) {
+  const now = useNow();
+  const statuses = Object.values(vehicle.positions);
+  if (!statuses.some(({ latestInspection }) => latestInspection)) return null;
+
+  // A report made now would omit that inspection, whose result may be the worst.
+  const hasPendingInspection = statuses.some(
+    ({ unfinishedInspection }) => unfinishedInspection && unfinishedInspection.status !== 'failed',
+  );
+  const download = {
+    url: `/vehicles/${vehicle.id}/report`,
+    fileName: `treadlight-car-report-${formatUtcDate(now)}.pdf`,
+    mimeType: 'application/pdf',
+  };
+  return (
+    <>
+      <ShareButton
+        label="Share car report"
+        icon="share"
+        download={download}
+        isDisabled={hasPendingInspection}
+      />
+      {hasPendingInspection && (
+        <AppText variant="label">The report will be ready once every check has finished.</AppText>
+      )}
+    </>
+  );
+}
