@@ -56,6 +56,7 @@ export const textStyles = {
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22, color: colors.text },
   muted: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22, color: colors.textMuted },
   strong: { fontFamily: fonts.bold, fontSize: 15, lineHeight: 22, color: colors.text },
+  small: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 21, color: colors.text },
   label: { fontFamily: fonts.medium, fontSize: 13, lineHeight: 18, color: colors.textMuted },
   caption: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16, color: colors.text },
   overline: {

@@ -1,3 +1,4 @@
+import type { PhotoStep } from '@treadlight/domain/analysis';
 import type { Position } from '@treadlight/domain/position';
 import { router } from 'expo-router';
 
@@ -15,4 +16,8 @@ export function openPlan(): void {
 
 export function openCapture(vehicleId: string, position: Position): void {
   router.push({ pathname: '/capture', params: { vehicleId, position } });
+}
+
+export function openPhoto(inspectionId: string, step: PhotoStep): void {
+  router.push({ pathname: '/inspections/[inspectionId]/photos', params: { inspectionId, step } });
 }

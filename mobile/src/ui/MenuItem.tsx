@@ -6,6 +6,7 @@ import { Icon, type IconName } from './Icon';
 
 interface MenuItemProps {
   icon: IconName;
+  iconColor?: string;
   label: string;
   description?: string;
   /** True when `onPress` opens a web page. */
@@ -14,14 +15,21 @@ interface MenuItemProps {
 }
 
 /** A row for `ListCard`. */
-export function MenuItem({ icon, label, description, isExternal, onPress }: MenuItemProps) {
+export function MenuItem({
+  icon,
+  iconColor = colors.brand,
+  label,
+  description,
+  isExternal,
+  onPress,
+}: MenuItemProps) {
   return (
     <Pressable
       role={isExternal ? 'link' : 'button'}
       onPress={onPress}
       style={({ pressed }) => [styles.item, pressed && styles.pressed]}
     >
-      <Icon name={icon} color={colors.brand} />
+      <Icon name={icon} color={iconColor} />
       <View style={styles.content}>
         <AppText variant="strong">{label}</AppText>
         {description !== undefined && <AppText variant="label">{description}</AppText>}

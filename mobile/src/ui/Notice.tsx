@@ -41,7 +41,7 @@ export function Notice({ message, title, tone = 'neutral', icon, children }: Not
               {title}
             </AppText>
           )}
-          <AppText style={styles.message}>{message}</AppText>
+          <AppText variant="small">{message}</AppText>
         </View>
       </View>
       {children}
@@ -54,5 +54,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 10 },
   icon: { paddingTop: 2 },
   content: { flex: 1, gap: 2 },
-  message: { fontSize: 14, lineHeight: 21 },
 });

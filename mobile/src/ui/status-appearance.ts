@@ -9,6 +9,10 @@ export interface StatusAppearance {
   icon: IconName;
 }
 
+export interface LabelledStatus extends StatusAppearance {
+  label: string;
+}
+
 export const RATING_APPEARANCES: Record<Rating, StatusAppearance> = {
   good: { tone: 'success', icon: 'check' },
   monitor: { tone: 'warning', icon: 'eye' },

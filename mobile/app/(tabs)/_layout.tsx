@@ -1,0 +1,3 @@
+import { TabNavigator } from '../../src/navigation/TabNavigator';
+
+export default TabNavigator;

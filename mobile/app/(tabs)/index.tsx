@@ -1,0 +1,3 @@
+import { GarageScreen } from '../../src/features/garage/GarageScreen';
+
+export default GarageScreen;

@@ -1,0 +1,3 @@
+import { PlanScreen } from '../../src/features/plan/PlanScreen';
+
+export default PlanScreen;

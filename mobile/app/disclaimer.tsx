@@ -1,0 +1,3 @@
+import { DisclaimerScreen } from '../src/features/disclaimer/DisclaimerScreen';
+
+export default DisclaimerScreen;

@@ -1,0 +1,3 @@
+import { EditMarkingsScreen } from '../../../src/features/markings/EditMarkingsScreen';
+
+export default EditMarkingsScreen;

@@ -1,0 +1,3 @@
+import { EditNotesScreen } from '../../../src/features/notes/EditNotesScreen';
+
+export default EditNotesScreen;

@@ -1,0 +1,3 @@
+import { PhotoViewerScreen } from '../../../src/features/photos/PhotoViewerScreen';
+
+export default PhotoViewerScreen;

@@ -1,0 +1,3 @@
+import { EditVehicleScreen } from '../../../src/features/vehicle-form/EditVehicleScreen';
+
+export default EditVehicleScreen;

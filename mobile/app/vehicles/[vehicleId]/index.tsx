@@ -1,0 +1,3 @@
+import { VehicleScreen } from '../../../src/features/vehicle/VehicleScreen';
+
+export default VehicleScreen;

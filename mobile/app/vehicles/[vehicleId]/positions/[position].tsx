@@ -1,0 +1,3 @@
+import { PositionHistoryScreen } from '../../../../src/features/history/PositionHistoryScreen';
+
+export default PositionHistoryScreen;

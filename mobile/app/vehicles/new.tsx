@@ -1,0 +1,3 @@
+import { NewVehicleScreen } from '../../src/features/vehicle-form/NewVehicleScreen';
+
+export default NewVehicleScreen;

@@ -1,0 +1,33 @@
+import { ExpoRoot } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { DataProvider } from './data/DataProvider';
+import type { Services } from './services/services';
+import { colors, sizes } from './theme';
+
+// RootNavigator hides the splash screen after the session, the cache and the fonts have loaded.
+void SplashScreen.preventAutoHideAsync();
+
+const routes = require.context('../app', true, /\.tsx$/);
+
+export function Root({ services }: { services: Services }) {
+  return (
+    <GestureHandlerRootView style={styles.window}>
+      <KeyboardProvider>
+        <View style={styles.column}>
+          <DataProvider services={services}>
+            <ExpoRoot context={routes} />
+          </DataProvider>
+        </View>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, backgroundColor: colors.page },
+  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: sizes.maxContentWidth },
+});

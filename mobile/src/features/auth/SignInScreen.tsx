@@ -1,0 +1,17 @@
+import { useState } from 'react';
+
+import { CodeStep } from './CodeStep';
+import { EmailStep } from './EmailStep';
+
+export function SignInScreen() {
+  const [email, setEmail] = useState('');
+  const [isCodeSent, setIsCodeSent] = useState(false);
+
+  const showCodeStep = (recipient: string) => {
+    setEmail(recipient);
+    setIsCodeSent(true);
+  };
+
+  if (isCodeSent) return <CodeStep email={email} onBack={() => setIsCodeSent(false)} />;
+  return <EmailStep defaultEmail={email} onCodeSent={showCodeStep} />;
+}

@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme';
+import { Button } from '../../ui/Button';
+import { RatingChip } from '../../ui/RatingChip';
+import { Screen } from '../../ui/Screen';
+import { ScreenTitle } from '../../ui/ScreenTitle';
+import { Wordmark } from '../../ui/Wordmark';
+import { DisclaimerNote } from '../disclaimer/DisclaimerNote';
+import { CarDrawing } from '../vehicle/CarDrawing';
+
+export function WelcomeScreen() {
+  return (
+    <Screen
+      footer={
+        <Button label="Get started" icon="arrow-right" onPress={() => router.push('/sign-in')} />
+      }
+    >
+      <Wordmark />
+      <ScreenTitle
+        overline="Before you set off"
+        title="Check a tyre in three photos"
+        description="Treadlight looks for visible wear and damage, reads the sidewall and keeps each car's history."
+      />
+      <View aria-hidden style={styles.illustration}>
+        <View style={styles.car}>
+          <CarDrawing
+            isHorizontal
+            tyreTones={{ FL: 'success', FR: 'warning', RL: 'success', RR: 'danger' }}
+          />
+        </View>
+        <View style={styles.legend}>
+          <RatingChip rating="good" />
+          <RatingChip rating="monitor" />
+          <RatingChip rating="seek_professional" />
+        </View>
+      </View>
+      <DisclaimerNote />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  illustration: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
+  car: { width: '100%', aspectRatio: 2 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 6 },
+});

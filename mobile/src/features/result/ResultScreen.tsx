@@ -1,0 +1,76 @@
+import type { Inspection } from '@treadlight/domain/inspection';
+import { POSITION_LABELS } from '@treadlight/domain/position';
+import { computeOverallRating } from '@treadlight/domain/rating';
+
+import { useAccount } from '../../data/account';
+import { invalidateServerQueries } from '../../data/query-client';
+import { useVehicle } from '../../data/vehicles';
+import { useNow } from '../../services/clock';
+import { formatDateTime } from '../../ui/format-date';
+import { Screen } from '../../ui/Screen';
+import { ScreenTitle } from '../../ui/ScreenTitle';
+import { TopBar } from '../../ui/TopBar';
+import { DisclaimerNote } from '../disclaimer/DisclaimerNote';
+import { MarkingsSection } from '../markings/MarkingsSection';
+import { NotesSection } from '../notes/NotesSection';
+import { PhotosSection } from '../photos/PhotosSection';
+import { RestrictionNotice } from '../plan/RestrictionNotice';
+import { getPositionRestriction } from '../plan/restrictions';
+import { InspectionReportButton } from '../sharing/InspectionReportButton';
+import { DeleteInspectionButton } from './DeleteInspectionButton';
+import { FindingsSection } from './FindingsSection';
+import { InspectionLoader } from './InspectionLoader';
+import { QualitySection } from './QualitySection';
+import { RatingSummary } from './RatingSummary';
+import { ResultAction } from './ResultAction';
+import { SeekProfessionalBanner } from './SeekProfessionalBanner';
+import { UnfinishedStatusCard } from './UnfinishedStatusCard';
+
+export function ResultScreen() {
+  return <InspectionLoader>{(inspection) => <Result inspection={inspection} />}</InspectionLoader>;
+}
+
+function Result({ inspection }: { inspection: Inspection }) {
+  const now = useNow();
+  const vehicle = useVehicle(inspection.vehicleId).data;
+  const plan = useAccount().data?.entitlement.plan;
+  const restriction =
+    vehicle && plan ? getPositionRestriction(plan, vehicle, inspection.position) : null;
+  const isEditable = restriction === null;
+  const rating = inspection.status === 'done' ? computeOverallRating(inspection, now) : null;
+
+  return (
+    <Screen
+      topBar={<TopBar title="Result" />}
+      footer={<ResultAction inspection={inspection} isEditable={isEditable} />}
+      onRefresh={invalidateServerQueries}
+    >
+      {rating === 'seek_professional' && <SeekProfessionalBanner />}
+      <ScreenTitle
+        overline={vehicle?.nickname ?? 'Tyre check'}
+        title={POSITION_LABELS[inspection.position]}
+        description={formatDateTime(inspection.capturedAt)}
+      />
+      {rating ? (
+        <>
+          <RatingSummary inspection={inspection} rating={rating} />
+          <FindingsSection inspection={inspection} />
+          <MarkingsSection inspection={inspection} isEditable={isEditable} />
+          <QualitySection qualityNotes={inspection.qualityNotes} />
+        </>
+      ) : (
+        <>
+          <UnfinishedStatusCard inspection={inspection} />
+          <PhotosSection inspection={inspection} />
+        </>
+      )}
+      {inspection.status !== 'uploading' && (
+        <NotesSection inspection={inspection} isEditable={isEditable} />
+      )}
+      {restriction && <RestrictionNotice restriction={restriction} />}
+      <DisclaimerNote />
+      <InspectionReportButton inspection={inspection} />
+      <DeleteInspectionButton inspection={inspection} />
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import { isPositionUnlocked, type Plan } from '@treadlight/domain/plan';
+import { POSITIONS, type Position } from '@treadlight/domain/position';
+import type { Vehicle } from '@treadlight/domain/vehicle';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { colors, spacing, type Tone } from '../../theme';
+import { AppText } from '../../ui/AppText';
+import { Card } from '../../ui/Card';
+import { RATING_APPEARANCES } from '../../ui/status-appearance';
+import { CarDrawing } from './CarDrawing';
+import { PositionButton } from './PositionButton';
+import { usePositionRatings, type PositionRatings } from './use-position-ratings';
+
+// Below this window width divided by the font scale, the labels do not fit beside the car.
+const MIN_SIDE_BY_SIDE_WIDTH = 320;
+
+interface CarDiagramProps {
+  vehicle: Vehicle;
+  plan: Plan;
+  onPressPosition: (position: Position) => void;
+}
+
+export function CarDiagram({ vehicle, plan, onPressPosition }: CarDiagramProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const ratings = usePositionRatings(vehicle);
+  const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
+  const lockedPositions = POSITIONS.filter((position) => !isPositionUnlocked(plan, position));
+
+  return (
+    <Card role="group" aria-label="Tyre positions" style={styles.card}>
+      <View style={styles.grid}>
+        <View style={isStacked ? styles.stackedCar : styles.centeredCar}>
+          <CarDrawing tyreTones={getTyreTones(ratings)} dimmedPositions={lockedPositions} />
+        </View>
+        {POSITIONS.map((position) => (
+          <PositionButton
+            key={position}
+            vehicle={vehicle}
+            position={position}
+            isLocked={lockedPositions.includes(position)}
+            isFullWidth={isStacked}
+            onPress={() => onPressPosition(position)}
+          />
+        ))}
+      </View>
+      <AppText variant="label" style={styles.hint}>
+        Tap a tyre to see its checks.
+      </AppText>
+    </Card>
+  );
+}
+
+function getTyreTones(ratings: PositionRatings) {
+  const tyreTones: Partial<Record<Position, Tone>> = {};
+  for (const position of POSITIONS) {
+    const rating = ratings[position];
+    if (rating) tyreTones[position] = RATING_APPEARANCES[rating].tone;
+  }
+  return tyreTones;
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.sm,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.md,
+    backgroundColor: colors.surface,
+  },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', paddingTop: spacing.xl },
+  centeredCar: {
+    position: 'absolute',
+    zIndex: 1,
+    top: 0,
+    bottom: 0,
+    left: '29%',
+    right: '29%',
+    pointerEvents: 'none',
+  },
+  stackedCar: { width: '100%', height: 240 },
+  hint: { paddingHorizontal: spacing.md, textAlign: 'center' },
+});

@@ -1,0 +1,63 @@
+import { countRemainingScans, isPositionUnlocked } from '@treadlight/domain/plan';
+import { POSITION_LABELS, POSITIONS, type Position } from '@treadlight/domain/position';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { openCapture } from '../../navigation/navigate';
+import { spacing } from '../../theme';
+import { Button } from '../../ui/Button';
+import { Dialog } from '../../ui/Dialog';
+import { describeExhaustedAllowance } from '../plan/restrictions';
+import { UpgradeDialog } from '../plan/UpgradeDialog';
+import { PositionOption } from './PositionOption';
+import { usePositionRatings } from './use-position-ratings';
+import type { LoadedVehicle } from './VehicleLoader';
+
+/** Asks for a position and opens Capture, or explains that no scans remain. */
+export function NewInspectionButton({ vehicle, entitlement }: LoadedVehicle) {
+  const ratings = usePositionRatings(vehicle);
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const closeDialog = () => setIsDialogVisible(false);
+
+  const startCapture = (position: Position) => {
+    closeDialog();
+    openCapture(vehicle.id, position);
+  };
+
+  return (
+    <>
+      <Button label="New check" icon="camera" onPress={() => setIsDialogVisible(true)} />
+      {countRemainingScans(entitlement) === 0 ? (
+        <UpgradeDialog
+          isVisible={isDialogVisible}
+          restriction={describeExhaustedAllowance(entitlement)}
+          onClose={closeDialog}
+        />
+      ) : (
+        <Dialog
+          isVisible={isDialogVisible}
+          title="Which tyre?"
+          message="Left and right are as you sit in the car."
+          onClose={closeDialog}
+        >
+          <View style={styles.grid}>
+            {POSITIONS.map((position) => (
+              <PositionOption
+                key={position}
+                position={position}
+                rating={ratings[position]}
+                isLocked={!isPositionUnlocked(entitlement.plan, position)}
+                onPress={() => startCapture(position)}
+              />
+            ))}
+          </View>
+          <Button label="Cancel" variant="outline" onPress={closeDialog} />
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+});

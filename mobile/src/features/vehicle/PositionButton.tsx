@@ -1,0 +1,100 @@
+import { RATING_LABELS } from '@treadlight/domain/labels';
+import { POSITION_LABELS, type Position } from '@treadlight/domain/position';
+import type { Vehicle } from '@treadlight/domain/vehicle';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { colors, fonts, radii, spacing, tones } from '../../theme';
+import { AppText } from '../../ui/AppText';
+import { formatDate } from '../../ui/format-date';
+import { Icon } from '../../ui/Icon';
+import { RATING_APPEARANCES } from '../../ui/status-appearance';
+import { useInspectionStatus } from '../result/use-inspection-status';
+import { RatingDot } from './RatingDot';
+import { usePositionRatings } from './use-position-ratings';
+
+interface PositionButtonProps {
+  vehicle: Vehicle;
+  position: Position;
+  isLocked: boolean;
+  /** False when the car is drawn over the inner part of the button. */
+  isFullWidth: boolean;
+  onPress: () => void;
+}
+
+/** One quadrant of `CarDiagram`. */
+export function PositionButton({
+  vehicle,
+  position,
+  isLocked,
+  isFullWidth,
+  onPress,
+}: PositionButtonProps) {
+  const { latestInspection, unfinishedInspection } = vehicle.positions[position];
+  const rating = usePositionRatings(vehicle)[position];
+  const unfinishedStatus = useInspectionStatus(unfinishedInspection);
+  const isRightSide = position.endsWith('R');
+
+  const lines = [
+    { text: POSITION_LABELS[position] },
+    rating ? { text: RATING_LABELS[rating], tone: RATING_APPEARANCES[rating].tone } : null,
+    latestInspection ? { text: formatDate(latestInspection.capturedAt) } : null,
+    !rating && !isLocked ? { text: 'Not checked' } : null,
+    unfinishedStatus ? { text: unfinishedStatus.label, tone: unfinishedStatus.tone } : null,
+    isLocked ? { text: 'Locked' } : null,
+  ].filter((line) => line !== null);
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={[position, ...lines.map((line) => line.text)].join(', ')}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.button,
+        isRightSide && styles.rightButton,
+        pressed && styles.pressed,
+      ]}
+    >
+      <View style={[styles.content, isFullWidth && styles.fullWidthContent]}>
+        <View style={[styles.header, isRightSide && styles.rightHeader]}>
+          <AppText variant="cardTitle" color={isLocked ? colors.borderStrong : colors.text}>
+            {position}
+          </AppText>
+          {isLocked && !rating ? (
+            <Icon name="lock" color={colors.borderStrong} />
+          ) : (
+            <RatingDot rating={rating} />
+          )}
+        </View>
+        {lines.map(({ text, tone }) => (
+          <AppText
+            key={text}
+            variant="caption"
+            color={tone ? tones[tone].text : colors.textMuted}
+            style={[!tone && styles.mutedLine, isRightSide && styles.rightLine]}
+          >
+            {text}
+          </AppText>
+        ))}
+      </View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: '50%',
+    minHeight: 160,
+    justifyContent: 'center',
+    paddingHorizontal: '3.5%',
+    paddingVertical: spacing.sm,
+    borderRadius: radii.lg,
+  },
+  rightButton: { alignItems: 'flex-end' },
+  pressed: { backgroundColor: colors.card },
+  content: { width: '64%', gap: 2 },
+  fullWidthContent: { width: '100%' },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  rightHeader: { flexDirection: 'row-reverse' },
+  mutedLine: { fontFamily: fonts.medium },
+  rightLine: { textAlign: 'right' },
+});

@@ -1,0 +1,48 @@
+import * as Haptics from 'expo-haptics';
+import { Tabs } from 'expo-router';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, fonts, spacing } from '../theme';
+import type { IconName } from '../ui/Icon';
+import { TabIcon } from './TabIcon';
+
+const TAB_BAR_HEIGHT = 64;
+
+const TABS: { routeName: string; title: string; icon: IconName }[] = [
+  { routeName: 'index', title: 'Garage', icon: 'home' },
+  { routeName: 'history', title: 'History', icon: 'clock' },
+  { routeName: 'plan', title: 'Plan', icon: 'zap' },
+  { routeName: 'settings', title: 'Settings', icon: 'settings' },
+];
+
+export function TabNavigator() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs
+      screenListeners={{ tabPress: () => void Haptics.selectionAsync() }}
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.textMuted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: {
+          fontFamily: fonts.medium,
+          fontSize: 11,
+          lineHeight: 14,
+          marginTop: spacing.xs,
+        },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: spacing.xs },
+      }}
+    >
+      {TABS.map(({ routeName, title, icon }) => (
+        <Tabs.Screen
+          key={routeName}
+          name={routeName}
+          options={{
+            title,
+            tabBarIcon: ({ color }) => <TabIcon icon={icon} color={color} />,
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}
