@@ -21,3 +21,11 @@ export class ProblemError extends Error {
 export function createNotFoundError(resourceLabel: string): ProblemError {
   return new ProblemError('not_found', `We couldn't find that ${resourceLabel}.`);
 }
+
+/** Uses the messages of `fieldErrors` as the `detail` too. */
+export function createFieldProblem(
+  code: ProblemCode,
+  fieldErrors: Record<string, string>,
+): ProblemError {
+  return new ProblemError(code, Object.values(fieldErrors).join(' '), { fieldErrors });
+}

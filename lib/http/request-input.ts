@@ -2,7 +2,7 @@ import { text } from 'node:stream/consumers';
 
 import { z } from 'zod';
 
-import { createNotFoundError, ProblemError } from '../problem-error';
+import { createFieldProblem, createNotFoundError, ProblemError } from '../problem-error';
 import { readBodyChunks } from './request-body';
 import type { RequestContext } from './route';
 
@@ -36,9 +36,7 @@ export function validateInput<Value>(schema: z.ZodType<Value>, input: unknown): 
 
   const fieldErrors: Record<string, string> = {};
   for (const issue of result.error.issues) fieldErrors[getFieldName(issue.path)] ??= issue.message;
-  throw new ProblemError('validation_failed', Object.values(fieldErrors).join(' '), {
-    fieldErrors,
-  });
+  throw createFieldProblem('validation_failed', fieldErrors);
 }
 
 /** Words the issues for which the schema has no message of its own. */

@@ -1,0 +1,4 @@
+import { checkHealth } from '@/lib/health';
+import { definePublicRoute } from '@/lib/http/route';
+
+export const GET = definePublicRoute(checkHealth);

@@ -1,0 +1,18 @@
+import { inspectionQuerySchema, inspectionSubmissionSchema } from '@treadlight/domain/inspection';
+
+import { readPhotoUpload } from '@/lib/http/photo-upload';
+import { readQuery, validateInput } from '@/lib/http/request-input';
+import { defineRoute } from '@/lib/http/route';
+import { listInspections } from '@/lib/inspections/inspection-queries';
+import { submitInspection } from '@/lib/inspections/submit-inspection';
+
+export const GET = defineRoute((context) =>
+  listInspections(context, readQuery(context, inspectionQuerySchema)),
+);
+
+export const POST = defineRoute(async (context) => {
+  const { fields, photos } = await readPhotoUpload(context);
+  const submission = validateInput(inspectionSubmissionSchema, fields);
+  const { inspection, isCreated } = await submitInspection(context, submission, photos);
+  return Response.json(inspection, { status: isCreated ? 201 : 200 });
+});

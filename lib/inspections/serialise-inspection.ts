@@ -1,0 +1,88 @@
+import { FINDING_AREAS, PHOTO_STEPS } from '@treadlight/domain/analysis';
+import type { Inspection, Photo, TyreMarkings } from '@treadlight/domain/inspection';
+import { computeOverallRating } from '@treadlight/domain/rating';
+import { computeAgeYears } from '@treadlight/domain/tyre-age';
+
+import type { FindingRow } from '../db/schema/findings';
+import type { InspectionRow } from '../db/schema/inspections';
+import type { PhotoRow } from '../db/schema/photos';
+import type { TyreMarkingsRow } from '../db/schema/tyre-markings';
+
+interface InspectionWithRelations extends InspectionRow {
+  findings: FindingRow[];
+  photos: PhotoRow[];
+  markings: TyreMarkingsRow | null;
+}
+
+/** Computes age and rating at `now`, because a tyre can pass the age limit after its inspection. */
+export function serialiseInspection(row: InspectionWithRelations, now: Date): Inspection {
+  const findings = serialiseFindings(row.findings);
+  const markings = row.markings && serialiseMarkings(row.markings, now);
+  return {
+    id: row.id,
+    vehicleId: row.vehicleId,
+    position: row.position,
+    status: row.status,
+    overall: row.status === 'done' ? computeOverallRating({ findings, markings }, now) : null,
+    capturedAt: row.capturedAt.toISOString(),
+    createdAt: row.createdAt.toISOString(),
+    completedAt: row.completedAt?.toISOString() ?? null,
+    errorCode: row.errorCode,
+    notes: row.notes,
+    countedAgainstAllowance: row.countedAgainstAllowance,
+    findings,
+    markings,
+    photos: serialisePhotos(row.photos),
+    qualityNotes: row.qualityNotes,
+  };
+}
+
+function serialiseFindings(rows: FindingRow[]): Inspection['findings'] {
+  return rows
+    .toSorted((left, right) => FINDING_AREAS.indexOf(left.area) - FINDING_AREAS.indexOf(right.area))
+    .map(({ id, area, severity, summary, confidence, region }) => ({
+      id,
+      area,
+      severity,
+      summary,
+      confidence,
+      region,
+    }));
+}
+
+function serialisePhotos(rows: PhotoRow[]): Photo[] {
+  return rows
+    .toSorted((left, right) => PHOTO_STEPS.indexOf(left.step) - PHOTO_STEPS.indexOf(right.step))
+    .map(({ id, step, width, height }) => ({
+      id,
+      step,
+      url: `/photos/${id}`,
+      thumbnailUrl: `/photos/${id}/thumbnail`,
+      width,
+      height,
+    }));
+}
+
+function serialiseMarkings(row: TyreMarkingsRow, now: Date): TyreMarkings {
+  const dotWeekYear = row.typedDotWeekYear ?? row.dotWeekYear;
+  return {
+    brand: row.typedBrand ?? row.brand,
+    sizeCode: row.typedSizeCode ?? row.sizeCode,
+    loadSpeed: row.typedLoadSpeed ?? row.loadSpeed,
+    dotWeekYear,
+    ageYears: computeAgeYears(dotWeekYear, now),
+    detected: {
+      brand: row.brand,
+      sizeCode: row.sizeCode,
+      loadSpeed: row.loadSpeed,
+      dotWeekYear: row.dotWeekYear,
+      regions: row.regions,
+    },
+    typed: {
+      brand: row.typedBrand,
+      sizeCode: row.typedSizeCode,
+      loadSpeed: row.typedLoadSpeed,
+      dotWeekYear: row.typedDotWeekYear,
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import type { StorageContext } from '../context';
+import { checkHealth } from '../health';
+import { createProblemResponse } from '../http/problem-response';
+import { createNotFoundError } from '../problem-error';
+import { startHttpServer, type RunningServer } from '../server/http-server';
+import { formatPrometheusText, loadQueueMetrics } from './queue-metrics';
+
+/** Serves the worker's `/health` and `/metrics`, without authentication, for a private network. */
+export function startMonitoringServer(
+  context: StorageContext,
+  host: string,
+  port: number,
+): Promise<RunningServer> {
+  return startHttpServer(
+    async (request, serverResponse) => {
+      const response = await routeRequest(context, request.url).catch((error: unknown) =>
+        createProblemResponse(error, context.logger),
+      );
+      serverResponse.writeHead(response.status, Object.fromEntries(response.headers));
+      serverResponse.end(await response.text());
+    },
+    host,
+    port,
+  );
+}
+
+async function routeRequest(context: StorageContext, url: string | undefined): Promise<Response> {
+  if (url === '/health') return Response.json(await checkHealth(context));
+  if (url !== '/metrics') throw createNotFoundError('page');
+  return new Response(formatPrometheusText(await loadQueueMetrics(context.database)));
+}

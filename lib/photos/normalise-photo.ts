@@ -1,0 +1,76 @@
+import type { PhotoStep } from '@treadlight/domain/analysis';
+import {
+  computePhotoTransform,
+  getPhotoSizeError,
+  JPEG_QUALITY,
+  type PhotoSize,
+} from '@treadlight/domain/photo-size';
+import sharp from 'sharp';
+
+import { createFieldProblem, type ProblemError } from '../problem-error';
+import type { PhotoVariant } from './photo-store';
+
+const MAX_MEGAPIXELS = 50;
+const THUMBNAIL_LONG_SIDE_PX = 400;
+const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
+const JPEG_OPTIONS = { quality: JPEG_QUALITY * 100 };
+// The default also fails on warnings, which intact photos from some Samsung phones trigger.
+const DECODE_OPTIONS = { failOn: 'error', autoOrient: true } as const;
+
+// Each image is processed once, so the operation cache would only hold memory.
+sharp.cache(false);
+
+export interface UploadedPhoto {
+  step: PhotoStep;
+  bytes: Buffer;
+}
+
+export interface NormalisedPhoto extends PhotoSize {
+  step: PhotoStep;
+  variants: Record<PhotoVariant, Buffer>;
+}
+
+/** Reads only the header. Returns the upright size, or throws if the format or size is rejected. */
+export async function validatePhotoHeader({ step, bytes }: UploadedPhoto): Promise<PhotoSize> {
+  // Checked first, so that no other image parser sees the upload.
+  if (!bytes.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) {
+    throw createPhotoError(step, 'It is not a JPEG file.');
+  }
+  const { autoOrient: size } = await sharp(bytes, { ...DECODE_OPTIONS, limitInputPixels: false })
+    .metadata()
+    .catch(() => throwCorruptPhotoError(step));
+
+  if (size.width * size.height > MAX_MEGAPIXELS * 1e6) {
+    throw createFieldProblem('payload_too_large', {
+      [step]: `The ${step} photo has more than ${MAX_MEGAPIXELS} megapixels.`,
+    });
+  }
+  const sizeError = getPhotoSizeError(size);
+  if (sizeError) throw createPhotoError(step, sizeError);
+  return size;
+}
+
+/** Re-encodes the upload upright and within the size rules, which also drops EXIF and GPS data. */
+export async function normalisePhoto(photo: UploadedPhoto): Promise<NormalisedPhoto> {
+  const { outputSize } = computePhotoTransform(await validatePhotoHeader(photo));
+  const full = await sharp(photo.bytes, DECODE_OPTIONS)
+    .resize({ ...outputSize, fit: 'cover' })
+    .jpeg(JPEG_OPTIONS)
+    .toBuffer()
+    .catch(() => throwCorruptPhotoError(photo.step));
+  const thumbnail = await sharp(full)
+    .resize(THUMBNAIL_LONG_SIDE_PX, THUMBNAIL_LONG_SIDE_PX, { fit: 'inside' })
+    .jpeg(JPEG_OPTIONS)
+    .toBuffer();
+  return { step: photo.step, ...outputSize, variants: { full, thumbnail } };
+}
+
+function throwCorruptPhotoError(step: PhotoStep): never {
+  throw createPhotoError(step, 'The file is damaged or cut short.');
+}
+
+function createPhotoError(step: PhotoStep, reason: string): ProblemError {
+  return createFieldProblem('photo_invalid', {
+    [step]: `We couldn't use the ${step} photo. ${reason}`,
+  });
+}

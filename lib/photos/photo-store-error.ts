@@ -1,0 +1,9 @@
+import { ProblemError } from '../problem-error';
+
+export function throwPhotoStoreUnavailable(cause: unknown): never {
+  throw new ProblemError(
+    'service_unavailable',
+    "Treadlight can't reach its photo storage just now. Try again shortly.",
+    { cause },
+  );
+}

@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+
+import { and, eq, inArray } from 'drizzle-orm';
+
+import type { StorageContext, UserContext } from '../context';
+import { addToDatabaseTime } from '../db/clock';
+import type { Transaction } from '../db/database';
+import { photos, photoTombstones, type PhotoRow } from '../db/schema/photos';
+import { withUserTransaction } from '../db/transaction';
+import { normalisePhoto, type NormalisedPhoto, type UploadedPhoto } from './normalise-photo';
+import { PHOTO_VARIANTS } from './photo-store';
+import { throwPhotoStoreUnavailable } from './photo-store-error';
+import { sweepAfterUpload } from './photo-sweeper';
+
+/** The time that a process has to write the files and commit their rows before they are swept. */
+const UPLOAD_GRACE_PERIOD_MS = 60_000;
+
+type StoredPhoto = Pick<PhotoRow, 'step' | 'storageId' | 'width' | 'height'>;
+
+/**
+ * Stores `uploadedPhotos`, then runs `runQueries` in a user transaction. Files for which that
+ * transaction commits no `photos` row are deleted, even if this process dies.
+ */
+export async function withStoredPhotos<Result>(
+  context: UserContext,
+  uploadedPhotos: UploadedPhoto[],
+  runQueries: (transaction: Transaction, storedPhotos: StoredPhoto[]) => Promise<Result>,
+): Promise<Result> {
+  const normalisedPhotos = await Promise.all(uploadedPhotos.map(normalisePhoto));
+  const storedPhotos = await Promise.all(
+    normalisedPhotos.map((photo) => storePhoto(context, photo)),
+  );
+  const storageIds = storedPhotos.map(({ storageId }) => storageId);
+  try {
+    return await withUserTransaction(context, (transaction) =>
+      runQueries(transaction, storedPhotos),
+    );
+  } finally {
+    await sweepAfterUpload(context, storageIds);
+  }
+}
+
+export async function insertPhotos(
+  transaction: Transaction,
+  inspectionId: string,
+  storedPhotos: StoredPhoto[],
+): Promise<void> {
+  await transaction
+    .insert(photos)
+    .values(storedPhotos.map((photo) => ({ ...photo, inspectionId })));
+}
+
+/** A replacement gets a new photo id, because clients cache photos by id. */
+export async function replacePhotos(
+  transaction: Transaction,
+  inspectionId: string,
+  storedPhotos: StoredPhoto[],
+): Promise<void> {
+  if (storedPhotos.length === 0) return;
+  const steps = storedPhotos.map(({ step }) => step);
+  await transaction
+    .delete(photos)
+    .where(and(eq(photos.inspectionId, inspectionId), inArray(photos.step, steps)));
+  await insertPhotos(transaction, inspectionId, storedPhotos);
+}
+
+async function storePhoto(
+  { database, photoStore }: StorageContext,
+  { variants, ...photo }: NormalisedPhoto,
+): Promise<StoredPhoto> {
+  const storageId = randomUUID();
+  await database
+    .insert(photoTombstones)
+    .values({ storageId, deleteAfter: addToDatabaseTime(UPLOAD_GRACE_PERIOD_MS) });
+  const writes = PHOTO_VARIANTS.map((variant) =>
+    photoStore.writePhoto(storageId, variant, variants[variant]),
+  );
+  await Promise.all(writes).catch(throwPhotoStoreUnavailable);
+  return { ...photo, storageId };
+}

@@ -1,0 +1,67 @@
+import type { IncomingMessage, ServerResponse } from 'node:http';
+import path from 'node:path';
+
+import cors from 'cors';
+import next from 'next';
+
+import { setApiContext } from '../context';
+import { CLIENT_ADDRESS_HEADER, REQUEST_ID_HEADER } from '../http/header-names';
+import { createSmtpMailer } from '../mail/smtp-mailer';
+import type { ApiSettings } from '../settings/settings';
+import { closeStorage, openStorage } from '../storage';
+import { getClientAddress } from './client-address';
+import { startHttpServer, type RunningServer } from './http-server';
+import { logRequest } from './request-log';
+import { discardUnreadBody } from './unread-body';
+
+const PROJECT_DIRECTORY = path.join(import.meta.dirname, '../..');
+const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+
+/**
+ * Serves the Next.js app from a server of our own, because `next start` hides the socket's address
+ * and passes a client's X-Forwarded-For through. `isDevelopment` compiles routes on demand.
+ */
+export async function startApiServer(
+  settings: ApiSettings,
+  { isDevelopment = false } = {},
+): Promise<RunningServer> {
+  const storage = await openStorage(settings);
+  setApiContext({
+    ...storage,
+    settings,
+    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+  });
+
+  const nextApp = next({
+    dev: isDevelopment,
+    dir: PROJECT_DIRECTORY,
+    hostname: settings.HOST,
+    port: settings.PORT,
+  });
+  await nextApp.prepare();
+  const handleNextRequest = nextApp.getRequestHandler();
+  const applyCors = cors({
+    origin: settings.ALLOWED_ORIGINS,
+    exposedHeaders: ['Content-Disposition', 'Retry-After', REQUEST_ID_HEADER],
+    maxAge: PREFLIGHT_MAX_AGE_SECONDS,
+  });
+
+  function handleRequest(request: IncomingMessage, response: ServerResponse): void {
+    logRequest(request, response, storage.logger);
+    discardUnreadBody(request, response);
+    request.headers[CLIENT_ADDRESS_HEADER] = getClientAddress(request, settings.TRUSTED_PROXY);
+    applyCors(request, response, () => handleNextRequest(request, response));
+  }
+
+  const server = await startHttpServer(handleRequest, settings.HOST, settings.PORT);
+  storage.logger.info({ port: settings.PORT }, 'API started');
+
+  return {
+    async stop() {
+      await server.stop();
+      await nextApp.close();
+      await closeStorage(storage);
+      storage.logger.info('API stopped');
+    },
+  };
+}

@@ -1,0 +1,51 @@
+import type { Page } from '@treadlight/domain/page';
+import type { Vehicle } from '@treadlight/domain/vehicle';
+
+import type { Transaction } from '../db/database';
+import { withUserTransaction, type UserDatabase } from '../db/transaction';
+import { loadEntitlement } from '../plans/entitlement';
+import { loadPositionStatuses } from './position-statuses';
+import { listVehicleAccess, loadVehicleAccess, type VehicleAccess } from './vehicle-access';
+
+export async function loadVehicles(transaction: Transaction): Promise<Vehicle[]> {
+  const { plan } = await loadEntitlement(transaction);
+  const vehicles = await listVehicleAccess(transaction, plan);
+  const vehicleIds = vehicles.map(({ id }) => id);
+  const positionsByVehicleId = await loadPositionStatuses(transaction, vehicleIds);
+  return vehicles.map((vehicle) => serialiseVehicle(vehicle, positionsByVehicleId));
+}
+
+export async function loadVehicle(transaction: Transaction, vehicleId: string): Promise<Vehicle> {
+  const { plan } = await loadEntitlement(transaction);
+  const vehicle = await loadVehicleAccess(transaction, vehicleId, plan);
+  return serialiseVehicle(vehicle, await loadPositionStatuses(transaction, [vehicle.id]));
+}
+
+/** Plan limits keep the list to one page. */
+export async function listVehicles(context: UserDatabase): Promise<Page<Vehicle>> {
+  return { items: await withUserTransaction(context, loadVehicles), nextCursor: null };
+}
+
+export function getVehicle(context: UserDatabase, vehicleId: string): Promise<Vehicle> {
+  return withUserTransaction(context, (transaction) => loadVehicle(transaction, vehicleId));
+}
+
+function serialiseVehicle(
+  vehicle: VehicleAccess,
+  positionsByVehicleId: Map<string, Vehicle['positions']>,
+): Vehicle {
+  const positions = positionsByVehicleId.get(vehicle.id);
+  if (!positions) throw new Error(`positionsByVehicleId has no entry for vehicle ${vehicle.id}`);
+  return {
+    id: vehicle.id,
+    nickname: vehicle.nickname,
+    make: vehicle.make,
+    model: vehicle.model,
+    year: vehicle.year,
+    registration: vehicle.registration,
+    createdAt: vehicle.createdAt.toISOString(),
+    updatedAt: vehicle.updatedAt.toISOString(),
+    isReadOnly: vehicle.isReadOnly,
+    positions,
+  };
+}
