@@ -1,0 +1,110 @@
+import { randomBytes } from 'node:crypto';
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { startMailInbox } from '@/dev/mail-inbox';
+import { startSandboxStore } from '@/dev/sandbox-store';
+import { startWorker } from '@/lib/jobs/worker';
+import { parseWorkerSettings } from '@/lib/settings/settings';
+
+import { createStubAnalyser } from '../stand-ins/stub-analyser';
+import { createApiClient, getSuccessBody } from './api-client';
+import { startApiProcess, type ProcessSettings } from './server-process';
+import { createTestDatabase } from './test-database';
+import { signIn } from './test-user';
+
+const UNLIMITED = '1000000';
+
+// An empty value counts as unset and also hides the same setting in a developer's .env file.
+const BASE_SETTINGS = {
+  PUBLIC_URL: 'https://treadlight.example.com',
+  MAIL_FROM: 'Treadlight <no-reply@example.com>',
+  DATABASE_POOL_SIZE: '5',
+  LOG_LEVEL: 'silent',
+  S3_BUCKET: '',
+  TRUSTED_PROXY: '',
+  WORKER_PORT: '',
+  WORKER_CONCURRENCY: '4',
+  RATE_LIMIT_CODES_PER_EMAIL: UNLIMITED,
+  RATE_LIMIT_CODES_PER_CLIENT: UNLIMITED,
+  RATE_LIMIT_VERIFICATIONS_PER_EMAIL: UNLIMITED,
+  RATE_LIMIT_VERIFICATIONS_PER_CLIENT: UNLIMITED,
+  RATE_LIMIT_UPLOADS_PER_USER: UNLIMITED,
+  UNCOUNTED_ATTEMPTS_PER_DAY: UNLIMITED,
+};
+
+export interface TestBackendOptions {
+  settings?: ProcessSettings;
+  /** Pass false for no worker, or to start one yourself from the returned `settings`. */
+  hasStubWorker?: boolean;
+}
+
+export type TestBackend = Awaited<ReturnType<typeof startTestBackend>>;
+
+/** Starts the built API on a new database, with a mail inbox, a sandbox store and a stub worker. */
+export async function startTestBackend({
+  settings: overrides,
+  hasStubWorker = true,
+}: TestBackendOptions = {}) {
+  const database = await createTestDatabase();
+  const inbox = await startMailInbox();
+  const store = await startSandboxStore();
+  const photoDirectory = await mkdtemp(path.join(tmpdir(), 'treadlight-photos-'));
+  const settings = {
+    ...BASE_SETTINGS,
+    DATABASE_URL: database.url,
+    AUTH_SECRET: randomBytes(32).toString('hex'),
+    SMTP_URL: inbox.smtpUrl,
+    BILLING_PUBLIC_KEY: store.publicKeyPem,
+    PHOTO_DIR: photoDirectory,
+    ...overrides,
+  };
+
+  async function releaseResources() {
+    await Promise.all([
+      inbox.stop(),
+      store.stop(),
+      database.drop(),
+      rm(photoDirectory, { recursive: true, force: true }),
+    ]);
+  }
+
+  const api = await startApiProcess(settings).catch(async (error: unknown) => {
+    await releaseResources();
+    throw error;
+  });
+  const analyser = createStubAnalyser();
+  const worker = hasStubWorker
+    ? await startWorker({ analyser, settings: parseWorkerSettings(settings) })
+    : null;
+  const signInTarget = { url: api.url, inbox };
+
+  return {
+    ...signInTarget,
+    settings,
+    api,
+    database,
+    store,
+    analyser,
+    photoDirectory,
+    anonymousClient: createApiClient(api.url),
+    signIn: (options?: Parameters<typeof signIn>[1]) => signIn(signInTarget, options),
+    async signInWithPremium() {
+      const user = await signIn(signInTarget);
+      getSuccessBody(
+        await user.put('/me/entitlement', { receipt: await store.signReceipt(user.id) }),
+      );
+      return user;
+    },
+    async listPhotoFiles() {
+      const entryNames = await readdir(photoDirectory, { recursive: true });
+      return entryNames.filter((name) => name.endsWith('.jpg')).sort();
+    },
+    async stop() {
+      analyser.resume();
+      await Promise.all([worker?.stop(), api.stop()]);
+      await releaseResources();
+    },
+  };
+}
