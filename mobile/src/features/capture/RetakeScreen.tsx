@@ -1,20 +1,24 @@
 import { navigateBack } from '../../navigation/navigate';
 import { InspectionLoader } from '../result/InspectionLoader';
+import { VehicleLoader } from '../vehicle/VehicleLoader';
 import { CaptureFlow } from './CaptureFlow';
 
 export function RetakeScreen() {
   return (
-    <InspectionLoader>
-      {({ inspection, vehicle, entitlement }) => (
-        <CaptureFlow
-          vehicle={vehicle}
-          entitlement={entitlement}
-          position={inspection.position}
-          retakenInspection={inspection}
-          onSubmitted={navigateBack}
-          onClose={navigateBack}
-        />
+    <VehicleLoader>
+      {(loaded) => (
+        <InspectionLoader>
+          {(inspection) => (
+            <CaptureFlow
+              {...loaded}
+              position={inspection.position}
+              retakenInspection={inspection}
+              onSubmitted={navigateBack}
+              onClose={navigateBack}
+            />
+          )}
+        </InspectionLoader>
       )}
-    </InspectionLoader>
+    </VehicleLoader>
   );
 }
