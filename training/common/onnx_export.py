@@ -52,7 +52,7 @@ def export_quantised_model(
             output_path,
             CalibrationReader(input_name, calibration_inputs),
             quant_format=quantization.QuantFormat.QOperator,
-            op_types_to_quantize=["Conv", "Clip", "Add"],
+            op_types_to_quantize=["Conv", "Clip", "Relu", "Add"],
             nodes_to_exclude=[node.name for node in nodes if "/preprocess/" in node.name],
             per_channel=True,
             # 7-bit weights avoid accumulator saturation on x86 processors without VNNI.
