@@ -62,13 +62,22 @@ export function listInspections(
     const { plan } = await loadEntitlement(transaction);
     // An unknown vehicle is a 404, not an empty list.
     if (query.vehicleId) await loadVehicleAccess(transaction, query.vehicleId, plan);
-
-    const matches = await findInspections(transaction, buildCondition(query), PAGE_SIZE + 1);
-    const items = matches.slice(0, PAGE_SIZE);
-    const lastItem = items.at(-1);
-    const hasNextPage = lastItem !== undefined && matches.length > PAGE_SIZE;
-    return { items, nextCursor: hasNextPage ? encodeCursor(lastItem) : null };
+    return loadInspectionPage(transaction, query);
   });
+}
+
+/** Loads the page of inspections that match both `query` and `extraCondition`. */
+export async function loadInspectionPage(
+  transaction: Transaction,
+  query: InspectionQuery,
+  extraCondition?: SQL,
+): Promise<Page<Inspection>> {
+  const condition = and(buildCondition(query), extraCondition);
+  const matches = await findInspections(transaction, condition, PAGE_SIZE + 1);
+  const items = matches.slice(0, PAGE_SIZE);
+  const lastItem = items.at(-1);
+  const hasNextPage = lastItem !== undefined && matches.length > PAGE_SIZE;
+  return { items, nextCursor: hasNextPage ? encodeCursor(lastItem) : null };
 }
 
 function buildCondition({ vehicleId, position, cursor }: InspectionQuery): SQL | undefined {

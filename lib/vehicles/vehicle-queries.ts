@@ -4,7 +4,7 @@ import type { Vehicle } from '@treadlight/domain/vehicle';
 import type { Transaction } from '../db/database';
 import { withUserTransaction, type UserDatabase } from '../db/transaction';
 import { loadEntitlement } from '../plans/entitlement';
-import { loadPositionStatuses } from './position-statuses';
+import { loadPositionStatuses } from '../tyres/position-statuses';
 import { listVehicleAccess, loadVehicleAccess, type VehicleAccess } from './vehicle-access';
 
 export async function loadVehicles(transaction: Transaction): Promise<Vehicle[]> {

@@ -62,17 +62,19 @@ export function wasFittedAt(
   position: Position,
   time: string,
 ): boolean {
-  return getPositionAt(tyre, time) === position;
+  return tyre.fitments.some(
+    (fitment) => fitment.position === position && containsTime(fitment, time),
+  );
 }
 
 /** Returns null if the tyre was off the vehicle at `time`. */
 export function getPositionAt(tyre: Pick<TyreTimeline, 'fitments'>, time: string): Position | null {
-  const fitment = tyre.fitments.find(
-    ({ startsAt, endsAt }) =>
-      (startsAt === null || compareTimes(startsAt, time) <= 0) &&
-      (endsAt === null || compareTimes(time, endsAt) < 0),
-  );
-  return fitment?.position ?? null;
+  return tyre.fitments.find((fitment) => containsTime(fitment, time))?.position ?? null;
+}
+
+function containsTime({ startsAt, endsAt }: Fitment, time: string): boolean {
+  const hasStarted = startsAt === null || compareTimes(startsAt, time) <= 0;
+  return hasStarted && (endsAt === null || compareTimes(time, endsAt) < 0);
 }
 
 function createNewPlacements(

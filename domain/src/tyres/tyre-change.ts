@@ -74,3 +74,8 @@ export const tyreChangeSchema = z.object({
   createdAt: z.iso.datetime(),
 });
 export type TyreChange = z.infer<typeof tyreChangeSchema>;
+
+/** A rotation is exempt: without it, a read-only vehicle would show a warning at the wrong position. */
+export function requiresWritableVehicle(kind: TyreOperation['kind']): boolean {
+  return kind !== 'rotation';
+}

@@ -67,6 +67,9 @@ export const inspections = pgTable(
     index('inspections_analysing_index')
       .on(table.userId, table.deadlineAt)
       .where(sql`${table.status} = 'analysing'`),
+    index('inspections_warning_index')
+      .on(table.userId, table.vehicleId, table.position, table.capturedAt, table.id)
+      .where(sql`${table.overall} = 'seek_professional'`),
     index('inspections_completion_index').on(table.completedAt),
     createEnumCheck('inspections_position_check', table.position, POSITIONS),
     createEnumCheck('inspections_status_check', table.status, INSPECTION_STATUSES),

@@ -1,0 +1,74 @@
+import type { Inspection } from '@treadlight/domain/inspection';
+import type { Page } from '@treadlight/domain/page';
+import { buildVehicleTyres } from '@treadlight/domain/tyres/build-vehicle-tyres';
+import { replayChanges, type Fitment } from '@treadlight/domain/tyres/fitment';
+import { MARKING_WINDOW_SIZE } from '@treadlight/domain/tyres/marking-comparison';
+import type { VehicleTyres } from '@treadlight/domain/tyres/tyre';
+import { and, eq, gte, lt, or, type SQL } from 'drizzle-orm';
+
+import type { Transaction } from '../db/database';
+import { inspections } from '../db/schema/inspections';
+import { withUserTransaction, type UserDatabase } from '../db/transaction';
+import { loadInspectionPage } from '../inspections/inspection-queries';
+import { loadEntitlement } from '../plans/entitlement';
+import { createNotFoundError } from '../problem-error';
+import { loadVehicleAccess } from '../vehicles/vehicle-access';
+import { findRecentInspections } from './recent-inspections';
+import { loadChanges, loadTyreRecords } from './record-queries';
+
+interface TyreHistoryQuery {
+  vehicleId: string;
+  tyreId: string;
+  cursor?: string;
+}
+
+/** The caller must have checked that `vehicleId` exists; an unknown id yields four unchecked tyres. */
+export async function loadVehicleTyres(
+  transaction: Transaction,
+  vehicleId: string,
+): Promise<VehicleTyres> {
+  const records = await loadTyreRecords(transaction, vehicleId);
+  const { timelines } = replayChanges(vehicleId, records.changes);
+  const recentInspections = await findRecentInspections(
+    transaction,
+    timelines.map((timeline) => ({ ...timeline, vehicleId })),
+    MARKING_WINDOW_SIZE,
+  );
+  return buildVehicleTyres(vehicleId, records, recentInspections);
+}
+
+export function getVehicleTyres(context: UserDatabase, vehicleId: string): Promise<VehicleTyres> {
+  return withUserTransaction(context, async (transaction) => {
+    await assertVehicleExists(transaction, vehicleId);
+    return loadVehicleTyres(transaction, vehicleId);
+  });
+}
+
+/** Lists one tyre's inspections at every position that it has had, newest first. */
+export function listTyreInspections(
+  context: UserDatabase,
+  { vehicleId, tyreId, cursor }: TyreHistoryQuery,
+): Promise<Page<Inspection>> {
+  return withUserTransaction(context, async (transaction) => {
+    await assertVehicleExists(transaction, vehicleId);
+    const { timelines } = replayChanges(vehicleId, await loadChanges(transaction, vehicleId));
+    const timeline = timelines.find(({ id }) => id === tyreId);
+    if (!timeline) throw createNotFoundError('tyre');
+
+    const condition = or(...timeline.fitments.map(buildFitmentCondition));
+    return loadInspectionPage(transaction, { vehicleId, cursor }, condition);
+  });
+}
+
+async function assertVehicleExists(transaction: Transaction, vehicleId: string): Promise<void> {
+  const { plan } = await loadEntitlement(transaction);
+  await loadVehicleAccess(transaction, vehicleId, plan);
+}
+
+function buildFitmentCondition({ position, startsAt, endsAt }: Fitment): SQL | undefined {
+  return and(
+    eq(inspections.position, position),
+    startsAt ? gte(inspections.capturedAt, new Date(startsAt)) : undefined,
+    endsAt ? lt(inspections.capturedAt, new Date(endsAt)) : undefined,
+  );
+}
