@@ -1,0 +1,257 @@
+import { randomUUID } from 'node:crypto';
+
+import { POSITIONS } from '@treadlight/domain/position';
+import { FRONT_TO_REAR_MOVES } from '@treadlight/domain/tyres/rotation-patterns';
+import { findFittedTyre, vehicleTyresSchema } from '@treadlight/domain/tyres/tyre';
+import { createTyreId } from '@treadlight/domain/tyres/tyre-id';
+import { vehiclePageSchema } from '@treadlight/domain/vehicle';
+import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+
+import { buildAnalysisResult } from '@/test/stand-ins/stub-results';
+import { getSuccessBody } from '@/test/support/api-client';
+import { startTestBackend, type TestBackend } from '@/test/support/test-backend';
+import type { TestUser } from '@/test/support/test-user';
+
+const AXLE_SWAP = { kind: 'rotation', moves: FRONT_TO_REAR_MOVES };
+const FL_REPLACEMENT = { kind: 'replacement', positions: ['FL'] };
+const MARCH = '2026-03-01T12:00:00.000Z';
+const JUNE = '2026-06-01T12:00:00.000Z';
+
+let backend: TestBackend;
+let user: TestUser;
+let vehicleId: string;
+
+beforeAll(async () => {
+  backend = await startTestBackend();
+});
+afterAll(() => backend.stop());
+beforeEach(async () => {
+  user = await backend.signInWithPremium();
+  vehicleId = (await user.createVehicle()).id;
+});
+
+function completeInspection(position, outcome = 'done', capturedAt?) {
+  backend.analyser.setOutcome(outcome);
+  return user.completeInspection(vehicleId, { position, capturedAt });
+}
+
+function postChange(body) {
+  return user.post(`/vehicles/${vehicleId}/tyre-changes`, body);
+}
+
+async function recordChange(operation, changedAt?) {
+  return getSuccessBody(await postChange({ operation, changedAt }));
+}
+
+function deleteChange(changeId) {
+  return user.delete(`/vehicles/${vehicleId}/tyre-changes/${changeId}`);
+}
+
+function createInitialTyreRefit() {
+  return { kind: 'refit', fittings: [{ tyreId: createTyreId(vehicleId, 'FL'), position: 'FL' }] };
+}
+
+async function getPositions() {
+  return vehiclePageSchema.parse((await user.get('/vehicles')).body).items[0].positions;
+}
+
+async function getVehicleTyres() {
+  return vehicleTyresSchema.parse((await user.get(`/vehicles/${vehicleId}/tyres`)).body);
+}
+
+async function getTyre(position) {
+  return findFittedTyre((await getVehicleTyres()).tyres, position);
+}
+
+describe('tyre changes', () => {
+  it('move ratings with a rotation in GET /vehicles', async () => {
+    await completeInspection('FL', buildAnalysisResult({ tread: 'moderate' }));
+    await completeInspection('RL');
+    await recordChange(AXLE_SWAP);
+
+    expect(await getPositions()).toMatchObject({
+      FL: { latestInspection: { overall: 'good' } },
+      RL: { latestInspection: { overall: 'monitor' } },
+    });
+  });
+
+  it('leave a replaced position unchecked, with its history by position intact', async () => {
+    const { id } = await completeInspection('FL');
+    await recordChange(FL_REPLACEMENT);
+
+    const history = await user.get(`/inspections?vehicleId=${vehicleId}&position=FL`);
+    expect((await getPositions()).FL.latestInspection).toBeNull();
+    expect(history.body.items).toMatchObject([{ id }]);
+  });
+
+  it('give a winter set its own history', async () => {
+    await completeInspection('FL');
+    const change = await recordChange({
+      kind: 'replacement',
+      positions: POSITIONS,
+      setName: 'Winter',
+    });
+    const { id } = await completeInspection('FL');
+
+    const history = await user.get(
+      `/vehicles/${vehicleId}/tyres/${createTyreId(change.id, 'FL')}/inspections`,
+    );
+    expect(history.body.items).toMatchObject([{ id }]);
+  });
+
+  it('restore the rating of a refitted tyre', async () => {
+    const { id } = await completeInspection('FL');
+    await recordChange(FL_REPLACEMENT);
+    await recordChange(createInitialTyreRefit());
+
+    expect((await getPositions()).FL.latestInspection).toMatchObject({ id });
+  });
+
+  it('assign a late upload to the tyre that was fitted at capturedAt', async () => {
+    await recordChange(AXLE_SWAP, JUNE);
+    const { id } = await completeInspection('FL', 'done', MARCH);
+
+    expect((await getPositions()).RL.latestInspection).toMatchObject({ id });
+  });
+
+  it('are undone by DELETE', async () => {
+    const { id } = await completeInspection('FL');
+    await deleteChange((await recordChange(AXLE_SWAP)).id);
+
+    expect((await getPositions()).FL.latestInspection).toMatchObject({ id });
+  });
+
+  it('are stored once when requests repeat an id concurrently', async () => {
+    const body = { id: randomUUID(), operation: AXLE_SWAP };
+    const responses = await Promise.all([postChange(body), postChange(body)]);
+
+    expect(responses.map(({ status }) => status).sort()).toEqual([200, 201]);
+    expect((await getVehicleTyres()).changes).toHaveLength(1);
+  });
+
+  it('respond 410 to the id of an undone change', async () => {
+    const { id } = await recordChange(AXLE_SWAP);
+    await deleteChange(id);
+
+    expect((await postChange({ id, operation: AXLE_SWAP })).status).toBe(410);
+  });
+
+  it('cap changedAt at the time of arrival', async () => {
+    const change = await recordChange(AXLE_SWAP, new Date(Date.now() + 3_600_000).toISOString());
+
+    expect(change.changedAt).toBe(change.createdAt);
+  });
+
+  it('reject the refit of a tyre that was still fitted at changedAt', async () => {
+    await recordChange(FL_REPLACEMENT, JUNE);
+    const response = await postChange({ operation: createInitialTyreRefit(), changedAt: MARCH });
+
+    expect(response.body).toMatchObject({
+      status: 409,
+      detail: expect.stringContaining("weren't off the car"),
+    });
+    expect((await getVehicleTyres()).changes).toHaveLength(1);
+  });
+
+  it('reject an undo that a later refit depends on', async () => {
+    const replacement = await recordChange(FL_REPLACEMENT, MARCH);
+    await recordChange(createInitialTyreRefit(), JUNE);
+
+    expect((await deleteChange(replacement.id)).body).toMatchObject({
+      status: 409,
+      detail: expect.stringContaining('Undo that one first'),
+    });
+    expect((await getVehicleTyres()).changes).toHaveLength(2);
+  });
+});
+
+describe('confirmations', () => {
+  async function createStandingWarning() {
+    const warning = await completeInspection('FL', 'severe_sidewall');
+    await completeInspection('FL');
+    return { warning, path: `/inspections/${warning.id}/confirmations/seen_by_professional` };
+  }
+
+  it('resolve a standing warning', async () => {
+    const { path } = await createStandingWarning();
+    await user.put(path);
+
+    expect((await getPositions()).FL.standingWarning).toBeNull();
+  });
+
+  it('restore the standing warning when deleted', async () => {
+    const { warning, path } = await createStandingWarning();
+    await user.put(path);
+    await user.delete(path);
+
+    expect((await getPositions()).FL.standingWarning).toMatchObject({ id: warning.id });
+  });
+
+  it('reject seen_by_professional for an inspection without a warning', async () => {
+    const { id } = await completeInspection('FL');
+
+    expect((await user.put(`/inspections/${id}/confirmations/seen_by_professional`)).status).toBe(
+      409,
+    );
+  });
+
+  it('resolve an identity question', async () => {
+    await completeInspection('FL');
+    const { id } = await completeInspection('FL', buildAnalysisResult({}, { brand: 'Pirelli' }));
+    expect((await getTyre('FL')).identityQuestion).toMatchObject({ inspectionId: id });
+
+    await user.put(`/inspections/${id}/confirmations/same_tyre`);
+
+    expect((await getTyre('FL')).identityQuestion).toBeNull();
+  });
+});
+
+describe('depth readings', () => {
+  function postReading(depth, measuredAt?) {
+    return user.post(`/vehicles/${vehicleId}/depth-readings`, {
+      position: 'FL',
+      depth,
+      measuredAt,
+    });
+  }
+
+  it('are parsed from typed text and listed oldest first', async () => {
+    await postReading('2,9', JUNE);
+    await postReading('5/32', MARCH);
+
+    expect((await getTyre('FL')).depthReadings).toMatchObject([
+      { depthMm: 3.97, unit: '32nds', measuredAt: MARCH },
+      { depthMm: 2.9, unit: 'mm', measuredAt: JUNE },
+    ]);
+  });
+
+  it('respond 422 with a field error for a depth out of range', async () => {
+    expect((await postReading('29')).body).toMatchObject({
+      status: 422,
+      fieldErrors: { depth: expect.stringContaining('from 0 to 20 mm') },
+    });
+  });
+
+  it('are removed by DELETE', async () => {
+    const { body: reading } = await postReading('4');
+    await user.delete(`/vehicles/${vehicleId}/depth-readings/${reading.id}`);
+
+    expect((await getTyre('FL')).depthReadings).toEqual([]);
+  });
+});
+
+describe('checklists', () => {
+  it('give each tyre the newest answer to each item', async () => {
+    const path = `/vehicles/${vehicleId}/checklists`;
+    await user.post(path, { answers: { positions: { RL: { pressure: 'ok' } } }, checkedAt: JUNE });
+    await user.post(path, {
+      answers: { positions: { RL: { pressure: 'problem', nails: 'problem' } } },
+      checkedAt: MARCH,
+    });
+
+    expect((await getTyre('RL')).checklist).toEqual({
+      pressure: { answer: 'ok', checkedAt: JUNE },
+      nails: { answer: 'problem', checkedAt: MARCH },
+    });
+  });
+});
