@@ -66,7 +66,7 @@ float measureCarcass(vec3 point) {
   float lateral = min(abs(point.z) / tyre.half_width, 1.0);
   float radius = length(point.xy);
   float carcass = intersectRounded(side, radius - tyre.outer_radius + 0.007 * lateral * lateral, tyre.shoulder_radius);
-  carcass = intersectRounded(carcass, getGroundY() - 0.001 - point.y, 0.006);
+  carcass = intersectRounded(carcass, getGroundY() - 0.001 - point.y, 0.004 + 0.4 * tyre.bulge_gain * tyre.deflection);
   return max(carcass, tyre.rim_radius - 0.004 - radius);
 }
 
