@@ -1,10 +1,12 @@
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { DataProvider } from './data/DataProvider';
+import { CrashScreen } from './navigation/CrashScreen';
 import type { Services } from './services/services';
 import { colors, sizes } from './theme';
 
@@ -18,9 +20,11 @@ export function Root({ services }: { services: Services }) {
     <GestureHandlerRootView style={styles.window}>
       <KeyboardProvider>
         <View style={styles.column}>
-          <DataProvider services={services}>
-            <ExpoRoot context={routes} />
-          </DataProvider>
+          <ErrorBoundary FallbackComponent={CrashScreen}>
+            <DataProvider services={services}>
+              <ExpoRoot context={routes} />
+            </DataProvider>
+          </ErrorBoundary>
         </View>
       </KeyboardProvider>
     </GestureHandlerRootView>

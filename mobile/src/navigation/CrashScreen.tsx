@@ -1,16 +1,23 @@
-import type { ErrorBoundaryProps } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import type { FallbackProps } from 'react-error-boundary';
+import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../theme';
 import { ErrorView } from '../ui/ErrorView';
-import { Screen } from '../ui/Screen';
 
-export function CrashScreen({ retry }: ErrorBoundaryProps) {
+/** Replaces the whole app, so it must not depend on the router or the data providers. */
+export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
   return (
-    <Screen>
+    <View onLayout={SplashScreen.hide} style={styles.screen}>
       <ErrorView
         title="Something went wrong"
-        message="Treadlight couldn't show this screen. Your checks and photos are still saved."
-        onRetry={retry}
+        message="Treadlight couldn't show this screen. Nothing has been deleted."
+        onRetry={resetErrorBoundary}
       />
-    </Screen>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, padding: spacing.page },
+});

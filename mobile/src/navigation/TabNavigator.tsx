@@ -1,8 +1,10 @@
 import * as Haptics from 'expo-haptics';
 import { Tabs } from 'expo-router';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, fonts, spacing } from '../theme';
+import { colors, spacing } from '../theme';
+import { AppText } from '../ui/AppText';
 import type { IconName } from '../ui/Icon';
 import { TabIcon } from './TabIcon';
 
@@ -24,12 +26,17 @@ export function TabNavigator() {
         headerShown: false,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: {
-          fontFamily: fonts.medium,
-          fontSize: 11,
-          lineHeight: 14,
-          marginTop: spacing.xs,
-        },
+        tabBarLabel: ({ color, children }) => (
+          <AppText
+            variant="label"
+            color={color}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            style={styles.label}
+          >
+            {children}
+          </AppText>
+        ),
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: spacing.xs },
       }}
     >
@@ -46,3 +53,7 @@ export function TabNavigator() {
     </Tabs>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { marginTop: spacing.xs, fontSize: 11, lineHeight: 14 },
+});

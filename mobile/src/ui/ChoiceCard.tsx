@@ -40,7 +40,7 @@ export function ChoiceCard({
         <AppText variant="cardTitle" style={styles.title}>
           {title}
         </AppText>
-        {chip}
+        <View>{chip}</View>
       </View>
       {description !== undefined && <AppText variant="muted">{description}</AppText>}
       {children}

@@ -9,8 +9,8 @@ interface MenuItemProps {
   iconColor?: string;
   label: string;
   description?: string;
-  /** True when `onPress` opens a web page. */
-  isExternal?: boolean;
+  trailingIcon?: IconName;
+  role?: 'button' | 'link';
   onPress: () => void;
 }
 
@@ -20,12 +20,13 @@ export function MenuItem({
   iconColor = colors.brand,
   label,
   description,
-  isExternal,
+  trailingIcon = 'chevron-right',
+  role = 'button',
   onPress,
 }: MenuItemProps) {
   return (
     <Pressable
-      role={isExternal ? 'link' : 'button'}
+      role={role}
       onPress={onPress}
       style={({ pressed }) => [styles.item, pressed && styles.pressed]}
     >
@@ -34,7 +35,7 @@ export function MenuItem({
         <AppText variant="strong">{label}</AppText>
         {description !== undefined && <AppText variant="label">{description}</AppText>}
       </View>
-      <Icon name={isExternal ? 'external-link' : 'chevron-right'} color={colors.textMuted} />
+      <Icon name={trailingIcon} color={colors.textMuted} />
     </Pressable>
   );
 }

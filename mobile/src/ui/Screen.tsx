@@ -8,8 +8,8 @@ import { colors, spacing } from '../theme';
 import { OfflineBanner } from './OfflineBanner';
 import { useRefreshControl } from './use-refresh-control';
 
-// Keeps a focused field's error message visible above the keyboard and footer.
-const FOCUSED_FIELD_MARGIN = 56;
+// Keeps a focused field's hint visible above the keyboard and footer.
+const FOCUSED_FIELD_MARGIN = 40;
 
 interface ScreenProps {
   /** Fixed above the content. */
@@ -36,6 +36,7 @@ export function Screen({ topBar, footer, onRefresh, isScrollable = true, childre
       {topBar}
       {isScrollable ? (
         <KeyboardAwareScrollView
+          // Lets a hardware keyboard scroll content that has no focusable control.
           tabIndex={0}
           bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
           keyboardShouldPersistTaps="handled"

@@ -6,7 +6,6 @@ import { AppText } from './AppText';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
-  /** Shown below the input while there is no `errorMessage`. */
   hint?: string;
   errorMessage?: string;
   ref?: Ref<TextInput>;
@@ -32,6 +31,12 @@ export function TextField({
       <AppText aria-hidden variant="label">
         {label}
       </AppText>
+      {/* Above the input, where neither the keyboard nor the footer can cover it. */}
+      {errorMessage !== undefined && (
+        <AppText role="alert" variant="label" color={tones.danger.text}>
+          {errorMessage}
+        </AppText>
+      )}
       <TextInput
         aria-label={label}
         accessibilityHint={errorMessage ?? hint}
@@ -55,14 +60,8 @@ export function TextField({
         ]}
         {...inputProps}
       />
-      {errorMessage !== undefined && (
-        <AppText role="alert" variant="label" color={tones.danger.text}>
-          {errorMessage}
-        </AppText>
-      )}
-      {errorMessage === undefined && hint !== undefined && (
-        <AppText variant="label">{hint}</AppText>
-      )}
+
+      {hint !== undefined && <AppText variant="label">{hint}</AppText>}
     </View>
   );
 }

@@ -6,8 +6,8 @@ import { useInAppToastMessage } from '../services/in-app-toast';
 import { colors, radii, spacing } from '../theme';
 import { AppText } from './AppText';
 
-// Clears the tab bar or a one-button footer.
-const BOTTOM_OFFSET = 88;
+// Clears the tab bar and a one-button footer.
+const BOTTOM_OFFSET = 152;
 
 export function ToastHost() {
   const message = useInAppToastMessage();

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { CodeStep } from './CodeStep';
@@ -6,6 +7,9 @@ import { EmailStep } from './EmailStep';
 export function SignInScreen() {
   const [email, setEmail] = useState('');
   const [isCodeSent, setIsCodeSent] = useState(false);
+
+  // The system back action returns to the e-mail step instead of removing the screen.
+  usePreventRemove(isCodeSent, () => setIsCodeSent(false));
 
   const showCodeStep = (recipient: string) => {
     setEmail(recipient);

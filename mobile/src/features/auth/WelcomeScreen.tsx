@@ -20,7 +20,7 @@ export function WelcomeScreen() {
       <Wordmark />
       <ScreenTitle
         overline="Before you set off"
-        title="Check a tyre in three photos"
+        title={'Check a tyre\nin three photos'}
         description="Treadlight looks for visible wear and damage, reads the sidewall and keeps each car's history."
       />
       <View aria-hidden style={styles.illustration}>

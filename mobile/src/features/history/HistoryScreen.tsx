@@ -8,7 +8,7 @@ import { useVehicles } from '../../data/vehicles';
 import { Button } from '../../ui/Button';
 import { ChipSelector } from '../../ui/ChipSelector';
 import { EmptyView } from '../../ui/EmptyView';
-import { formatDateTime } from '../../ui/format-date';
+import { formatDate } from '../../ui/format-date';
 import { Screen } from '../../ui/Screen';
 import { ScreenTitle } from '../../ui/ScreenTitle';
 import { Wordmark } from '../../ui/Wordmark';
@@ -24,12 +24,12 @@ export function HistoryScreen() {
 
   const renderRow = (inspection: Inspection) => {
     const nickname = vehicles.find(({ id }) => id === inspection.vehicleId)?.nickname;
-    const positionLabel = POSITION_LABELS[inspection.position];
+    const date = formatDate(inspection.capturedAt);
     return (
       <InspectionRow
         inspection={inspection}
-        title={nickname ? `${positionLabel} · ${nickname}` : positionLabel}
-        subtitle={formatDateTime(inspection.capturedAt)}
+        title={POSITION_LABELS[inspection.position]}
+        subtitle={nickname ? `${date} · ${nickname}` : date}
       />
     );
   };

@@ -27,10 +27,8 @@ export function InspectionRow({ inspection, title, subtitle }: InspectionRowProp
         style={styles.thumbnail}
       />
       <View style={styles.content}>
-        <AppText variant="strong" numberOfLines={2}>
-          {title}
-        </AppText>
-        <AppText variant="label" numberOfLines={2} style={styles.subtitle}>
+        <AppText variant="strong">{title}</AppText>
+        <AppText variant="label" numberOfLines={1} style={styles.subtitle}>
           {subtitle}
         </AppText>
         {status && <Chip {...status} />}

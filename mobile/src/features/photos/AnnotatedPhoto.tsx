@@ -1,21 +1,25 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, tones } from '../../theme';
+import { colors, radii } from '../../theme';
 import { InspectionPhoto, type InspectionPhotoProps } from './InspectionPhoto';
 import { getPhotoAspectRatio, listPhotoAnnotations } from './photo-annotations';
 
-/** The uncropped photo at `width`, with the regions of its findings and markings outlined. */
+/** The uncropped photo at `width`, with its regions outlined. A thumbnail omits the markings. */
 export function AnnotatedPhoto({ width, ...photoProps }: InspectionPhotoProps & { width: number }) {
-  const { inspection, step } = photoProps;
+  const { inspection, step, variant } = photoProps;
+  const isThumbnail = variant === 'thumbnail';
+  const annotations = listPhotoAnnotations(inspection, step).filter(
+    ({ kind }) => kind === 'finding' || !isThumbnail,
+  );
   const height = width / getPhotoAspectRatio(inspection, step);
   return (
     <InspectionPhoto {...photoProps} style={{ width, height }}>
-      {listPhotoAnnotations(inspection, step).map(({ label, tone, region }) => (
+      {annotations.map(({ label, color, region }) => (
         <View
           key={label}
           role="img"
           aria-label={`Outline of ${label}`}
-          aria-hidden={photoProps.variant === 'thumbnail'}
+          aria-hidden={isThumbnail}
           style={[
             styles.outline,
             {
@@ -23,7 +27,7 @@ export function AnnotatedPhoto({ width, ...photoProps }: InspectionPhotoProps & 
               top: region.y * height,
               width: region.width * width,
               height: region.height * height,
-              borderColor: tones[tone].color,
+              borderColor: color,
             },
           ]}
         />
@@ -35,7 +39,7 @@ export function AnnotatedPhoto({ width, ...photoProps }: InspectionPhotoProps & 
 const styles = StyleSheet.create({
   outline: {
     position: 'absolute',
-    borderWidth: 1.5,
+    borderWidth: 2,
     borderRadius: radii.sm,
     boxShadow: `0 0 0 1px ${colors.scrim}`,
   },

@@ -2,7 +2,7 @@ import { MARKING_FIELDS, type PhotoStep, type Region } from '@treadlight/domain/
 import type { Inspection } from '@treadlight/domain/inspection';
 import { AREA_LABELS, MARKING_LABELS, SEVERITY_LABELS } from '@treadlight/domain/labels';
 
-import type { Tone } from '../../theme';
+import { colors, tones } from '../../theme';
 import { SEVERITY_APPEARANCES } from '../../ui/status-appearance';
 
 const VIEWFINDER_ASPECT_RATIO = 3 / 4;
@@ -17,7 +17,8 @@ export interface PhotoAnnotation {
   /** Unique within one inspection. */
   label: string;
   description: string;
-  tone: Tone;
+  color: string;
+  kind: 'finding' | 'marking';
   region: Region;
 }
 
@@ -30,7 +31,8 @@ export function listPhotoAnnotations(inspection: Inspection, step: PhotoStep): P
     annotations.push({
       label: `${AREA_LABELS[area]}: ${SEVERITY_LABELS[severity].toLowerCase()}`,
       description: summary,
-      tone: SEVERITY_APPEARANCES[severity].tone,
+      color: tones[SEVERITY_APPEARANCES[severity].tone].color,
+      kind: 'finding',
       region,
     });
   }
@@ -41,7 +43,8 @@ export function listPhotoAnnotations(inspection: Inspection, step: PhotoStep): P
     annotations.push({
       label: MARKING_LABELS[field],
       description: `We read this as ${detected[field]}.`,
-      tone: 'brand',
+      color: colors.text,
+      kind: 'marking',
       region,
     });
   }

@@ -7,6 +7,7 @@ import { Card } from '../../ui/Card';
 import { FactList, type Fact } from '../../ui/FactList';
 import { formatLongDate } from '../../ui/format-date';
 import { ProgressBar } from '../../ui/ProgressBar';
+import { formatScanUsage } from './ScanUsage';
 
 export function AllowanceCard({ entitlement }: { entitlement: Entitlement }) {
   const { plan, scansUsed, scansPending, resetsOn, premiumExpiresAt } = entitlement;
@@ -22,7 +23,7 @@ export function AllowanceCard({ entitlement }: { entitlement: Entitlement }) {
   return (
     <Card role="group" aria-label="Scans this month" style={styles.card}>
       <AppText variant="label">Scans this month</AppText>
-      <AppText variant="cardTitle">{`${scansUsed} of ${scansPerPeriod} used`}</AppText>
+      <AppText variant="cardTitle">{formatScanUsage(entitlement)}</AppText>
       <ProgressBar progress={scansUsed / scansPerPeriod} label="Scans used" />
       <FactList facts={facts} />
     </Card>

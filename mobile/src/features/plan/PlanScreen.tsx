@@ -26,7 +26,7 @@ export function PlanScreen() {
       <ScreenTitle
         overline="Your allowance"
         title="Plan"
-        description="A scan is used only when a check finishes."
+        description="Only a finished check uses a scan."
       />
       {entitlement ? (
         <>

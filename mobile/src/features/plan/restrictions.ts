@@ -50,7 +50,7 @@ export function describeVehicleLimit(plan: Plan): Restriction {
     title: 'Your garage is full',
     message:
       plan === 'free'
-        ? `The Free plan holds ${free.vehicleCount} vehicle. Premium holds ${premium.vehicleCount}.`
+        ? `The Free plan holds ${free.vehicleCount} vehicle. Premium has room for ${premium.vehicleCount}, with all four tyres.`
         : `Premium holds ${premium.vehicleCount} vehicles. Delete one to add another.`,
     actionLabel: ACTION_LABELS[plan],
   };

@@ -24,7 +24,7 @@ export function RatingSummary({ inspection, rating }: { inspection: Inspection; 
         status={{ label: RATING_LABELS[rating], ...RATING_APPEARANCES[rating] }}
         message={message}
       >
-        <AppText variant="label">From photos alone. This is not a safety test.</AppText>
+        <AppText variant="label">From photos alone, not a safety test.</AppText>
       </StatusCard>
       {ageNote && ageNote.kind !== 'unknown' && (
         <Notice tone="warning" icon="calendar" title={ageNote.title} message={ageNote.message} />

@@ -1,11 +1,13 @@
 import { canRetryInspection, type Inspection } from '@treadlight/domain/inspection';
 import { listUnknownSteps } from '@treadlight/domain/rating';
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 
 import { useRetryInspection } from '../../data/inspections';
 import { useRetryUpload, useUploadState } from '../../data/uploads';
 import { navigateBack } from '../../navigation/navigate';
 import { useNow } from '../../services/clock';
+import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { ErrorNotice } from '../../ui/ErrorNotice';
 
@@ -47,22 +49,33 @@ export function ResultAction({ inspection, isEditable }: ResultActionProps) {
   const retakeSteps = listUnknownSteps(inspection.findings);
   if (retakeSteps.length > 0) {
     return (
-      <Button
-        label={
-          retakeSteps.length === 1
-            ? `Retake ${retakeSteps[0]} photo`
-            : `Retake ${retakeSteps.length} photos`
-        }
-        icon="camera"
-        onPress={() =>
-          router.push({ pathname: '/retake', params: { inspectionId: inspection.id } })
-        }
-      />
+      <>
+        {inspection.status === 'done' && (
+          <AppText variant="label" style={styles.hint}>
+            Retake today and it costs no extra scan.
+          </AppText>
+        )}
+        <Button
+          label={
+            retakeSteps.length === 1
+              ? `Retake ${retakeSteps[0]} photo`
+              : `Retake ${retakeSteps.length} photos`
+          }
+          icon="camera"
+          onPress={() =>
+            router.push({
+              pathname: '/retake',
+              params: { inspectionId: inspection.id, vehicleId: inspection.vehicleId },
+            })
+          }
+        />
+      </>
     );
   }
 
   return (
     <>
+      {' '}
       <ErrorNotice error={retryInspection.error} />
       <Button
         label="Retry"
@@ -73,3 +86,7 @@ export function ResultAction({ inspection, isEditable }: ResultActionProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { textAlign: 'center' },
+});

@@ -16,6 +16,7 @@ import { NotesSection } from '../notes/NotesSection';
 import { PhotosSection } from '../photos/PhotosSection';
 import { RestrictionNotice } from '../plan/RestrictionNotice';
 import { getPositionRestriction } from '../plan/restrictions';
+import { ScanUsage } from '../plan/ScanUsage';
 import { InspectionReportButton } from '../sharing/InspectionReportButton';
 import { DeleteInspectionButton } from './DeleteInspectionButton';
 import { FindingsSection } from './FindingsSection';
@@ -33,9 +34,11 @@ export function ResultScreen() {
 function Result({ inspection }: { inspection: Inspection }) {
   const now = useNow();
   const vehicle = useVehicle(inspection.vehicleId).data;
-  const plan = useAccount().data?.entitlement.plan;
+  const entitlement = useAccount().data?.entitlement;
   const restriction =
-    vehicle && plan ? getPositionRestriction(plan, vehicle, inspection.position) : null;
+    vehicle && entitlement
+      ? getPositionRestriction(entitlement.plan, vehicle, inspection.position)
+      : null;
   const isEditable = restriction === null;
   const rating = inspection.status === 'done' ? computeOverallRating(inspection, now) : null;
 
@@ -69,6 +72,7 @@ function Result({ inspection }: { inspection: Inspection }) {
       )}
       {restriction && <RestrictionNotice restriction={restriction} />}
       <DisclaimerNote />
+      {entitlement && <ScanUsage entitlement={entitlement} />}
       <InspectionReportButton inspection={inspection} />
       <DeleteInspectionButton inspection={inspection} />
     </Screen>

@@ -13,7 +13,12 @@ export const ANALYSING_STATUS: LabelledStatus = {
   icon: 'loader',
 };
 
-export const FAILED_STATUS: LabelledStatus = { label: 'Failed', tone: 'neutral', icon: 'x' };
+// "Failed" alone beside a tyre would read as a verdict on the tyre.
+export const FAILED_STATUS: LabelledStatus = {
+  label: 'Analysis failed',
+  tone: 'neutral',
+  icon: 'x',
+};
 
 /** Returns today's rating of a completed inspection, otherwise its upload or analysis status. */
 export function useInspectionStatus(inspection: Inspection | null): LabelledStatus | null {

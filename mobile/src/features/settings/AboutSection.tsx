@@ -16,7 +16,13 @@ export function AboutSection() {
   return (
     <TitledSection title="About">
       <ListCard>
-        <MenuItem isExternal icon="lock" label="Privacy policy" onPress={openPrivacyPolicy} />
+        <MenuItem
+          role="link"
+          trailingIcon="external-link"
+          icon="lock"
+          label="Privacy policy"
+          onPress={openPrivacyPolicy}
+        />
         <FactList
           facts={[{ label: 'Version', value: Constants.expoConfig?.version ?? 'Unknown' }]}
         />

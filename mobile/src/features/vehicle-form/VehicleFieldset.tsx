@@ -64,7 +64,7 @@ export function VehicleFieldset({ form: { control, setFocus } }: { form: Vehicle
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
   year: { flex: 2 },
   registration: { flex: 3 },
 });

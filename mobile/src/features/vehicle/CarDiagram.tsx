@@ -3,7 +3,7 @@ import { POSITIONS, type Position } from '@treadlight/domain/position';
 import type { Vehicle } from '@treadlight/domain/vehicle';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { colors, spacing, type Tone } from '../../theme';
+import { colors, sizes, spacing, type Tone } from '../../theme';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { RATING_APPEARANCES } from '../../ui/status-appearance';
@@ -13,6 +13,11 @@ import { usePositionRatings, type PositionRatings } from './use-position-ratings
 
 // Below this window width divided by the font scale, the labels do not fit beside the car.
 const MIN_SIDE_BY_SIDE_WIDTH = 320;
+
+/** The space for the labels on each side of the car. */
+const LABEL_WIDTH = 90;
+/** The drawing's distance between axles divided by its width. */
+const WHEELBASE_RATIO = 1.05;
 
 interface CarDiagramProps {
   vehicle: Vehicle;
@@ -24,6 +29,7 @@ export function CarDiagram({ vehicle, plan, onPressPosition }: CarDiagramProps) 
   const { width, fontScale } = useWindowDimensions();
   const ratings = usePositionRatings(vehicle);
   const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
+  const carWidth = Math.min(width, sizes.maxContentWidth) - 2 * (spacing.page + LABEL_WIDTH);
   const lockedPositions = POSITIONS.filter((position) => !isPositionUnlocked(plan, position));
 
   return (
@@ -38,7 +44,8 @@ export function CarDiagram({ vehicle, plan, onPressPosition }: CarDiagramProps) 
             vehicle={vehicle}
             position={position}
             isLocked={lockedPositions.includes(position)}
-            isFullWidth={isStacked}
+            labelWidth={isStacked ? '100%' : LABEL_WIDTH - spacing.sm}
+            minHeight={isStacked ? 0 : carWidth * WHEELBASE_RATIO}
             onPress={() => onPressPosition(position)}
           />
         ))}
@@ -66,14 +73,14 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     backgroundColor: colors.surface,
   },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', paddingTop: spacing.xl },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
   centeredCar: {
     position: 'absolute',
     zIndex: 1,
     top: 0,
     bottom: 0,
-    left: '29%',
-    right: '29%',
+    left: LABEL_WIDTH,
+    right: LABEL_WIDTH,
     pointerEvents: 'none',
   },
   stackedCar: { width: '100%', height: 240 },

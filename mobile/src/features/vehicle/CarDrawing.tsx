@@ -1,6 +1,6 @@
 import { POSITIONS, type Position } from '@treadlight/domain/position';
 import { useId } from 'react';
-import Svg, { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Svg, { Defs, G, LinearGradient, Path, Rect, Stop, type PathProps } from 'react-native-svg';
 
 import { colors, tones, type Tone } from '../../theme';
 
@@ -12,7 +12,7 @@ const ROOF_PATH = 'M0 120C14 120 28 122 38 126C39 160 39 200 36 234C26 238 12 23
 const PILLARS_PATH = 'M38 126L49 95M38 176H51M36 233L46 251';
 const SUNROOF_PATH = 'M0 134H21Q26 134 26 139V161Q26 166 21 166H0';
 const CREASES_PATH =
-  'M20 12C29 30 35 56 38 79M0 7C8 7 14 7 20 8M0 277C12 277 24 276 33 273M0 218V230';
+  'M20 12C29 30 35 56 38 79M0 7C8 7 14 7 20 8M0 277C12 277 24 276 33 273M1 218V230';
 const MIRROR_PATH = 'M58 103L70 106Q75 108 74 113Q73 116 69 115L58 112Z';
 const HEADLIGHT_PATH = 'M27 7C38 9 48 15 53 30C45 24 35 18 27 7Z';
 const TAIL_LIGHT_PATH = 'M25 289C36 288 46 284 52 274';
@@ -55,11 +55,7 @@ export function CarDrawing({
         </LinearGradient>
       </Defs>
       <G transform={`rotate(${isHorizontal ? 90 : 0})`}>
-        <CarHalf beamId={beamId} />
-        {/* The halves overlap by one unit so that anti-aliasing leaves no seam. */}
-        <G transform="translate(1 0) scale(-1 1)">
-          <CarHalf beamId={beamId} />
-        </G>
+        <Bodywork beamId={beamId} />
         {POSITIONS.map((position) => (
           <G key={position} transform={`translate(${TYRE_CENTERS[position]})`}>
             <Tyre tone={tyreTones[position]} isDimmed={dimmedPositions.includes(position)} />
@@ -70,20 +66,40 @@ export function CarDrawing({
   );
 }
 
-function CarHalf({ beamId }: { beamId: string }) {
+function Bodywork({ beamId }: { beamId: string }) {
   return (
     <G strokeLinejoin="round" strokeLinecap="round">
-      <Path d={BEAM_PATH} fill={`url(#${beamId})`} />
-      <Path d={MIRROR_PATH} fill={colors.border} stroke={colors.borderStrong} />
-      <Path d={BODY_PATH} fill={colors.border} stroke={colors.borderStrong} strokeWidth={1.5} />
-      <Path d={GLASS_PATH} fill={colors.page} />
-      <Path d={PILLARS_PATH} fill="none" stroke={colors.border} strokeWidth={4} />
-      <Path d={ROOF_PATH} fill={colors.border} stroke={colors.borderStrong} strokeOpacity={0.6} />
-      <Path d={SUNROOF_PATH} fill={colors.surface} />
-      <Path d={CREASES_PATH} fill="none" stroke={colors.borderStrong} strokeOpacity={0.7} />
-      <Path d={HEADLIGHT_PATH} fill={colors.text} />
-      <Path d={TAIL_LIGHT_PATH} fill="none" stroke={colors.brandPressed} strokeWidth={3} />
+      <MirroredPath d={BEAM_PATH} fill={`url(#${beamId})`} />
+      <MirroredPath d={MIRROR_PATH} fill={colors.border} stroke={colors.borderStrong} />
+      <MirroredPath
+        d={BODY_PATH}
+        fill={colors.border}
+        stroke={colors.borderStrong}
+        strokeWidth={1.5}
+      />
+      <MirroredPath d={GLASS_PATH} fill={colors.page} />
+      <MirroredPath d={PILLARS_PATH} fill="none" stroke={colors.border} strokeWidth={4} />
+      <MirroredPath
+        d={ROOF_PATH}
+        fill={colors.border}
+        stroke={colors.borderStrong}
+        strokeOpacity={0.6}
+      />
+      <MirroredPath d={SUNROOF_PATH} fill={colors.surface} />
+      <MirroredPath d={CREASES_PATH} fill="none" stroke={colors.borderStrong} strokeOpacity={0.7} />
+      <MirroredPath d={HEADLIGHT_PATH} fill={colors.text} />
+      <MirroredPath d={TAIL_LIGHT_PATH} fill="none" stroke={colors.brandPressed} strokeWidth={3} />
     </G>
+  );
+}
+
+/** Draws both halves, overlapping at the centre line so that anti-aliasing leaves no seam. */
+function MirroredPath(pathProps: PathProps) {
+  return (
+    <>
+      <Path {...pathProps} transform="translate(-1 0)" />
+      <Path {...pathProps} transform="translate(1 0) scale(-1 1)" />
+    </>
   );
 }
 

@@ -1,7 +1,7 @@
 import { RATING_LABELS } from '@treadlight/domain/labels';
 import { POSITION_LABELS, type Position } from '@treadlight/domain/position';
 import type { Vehicle } from '@treadlight/domain/vehicle';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View, type DimensionValue } from 'react-native';
 
 import { colors, fonts, radii, spacing, tones } from '../../theme';
 import { AppText } from '../../ui/AppText';
@@ -12,12 +12,15 @@ import { useInspectionStatus } from '../result/use-inspection-status';
 import { RatingDot } from './RatingDot';
 import { usePositionRatings } from './use-position-ratings';
 
+// Labels start at a fixed offset, so that both sides of an axle align whatever their line count.
+const TYPICAL_LABEL_HEIGHT = 64;
+
 interface PositionButtonProps {
   vehicle: Vehicle;
   position: Position;
   isLocked: boolean;
-  /** False when the car is drawn over the inner part of the button. */
-  isFullWidth: boolean;
+  labelWidth: DimensionValue;
+  minHeight: number;
   onPress: () => void;
 }
 
@@ -26,7 +29,8 @@ export function PositionButton({
   vehicle,
   position,
   isLocked,
-  isFullWidth,
+  labelWidth,
+  minHeight,
   onPress,
 }: PositionButtonProps) {
   const { latestInspection, unfinishedInspection } = vehicle.positions[position];
@@ -50,11 +54,12 @@ export function PositionButton({
       onPress={onPress}
       style={({ pressed }) => [
         styles.button,
+        { minHeight, paddingTop: Math.max(0, minHeight - TYPICAL_LABEL_HEIGHT) / 2 },
         isRightSide && styles.rightButton,
         pressed && styles.pressed,
       ]}
     >
-      <View style={[styles.content, isFullWidth && styles.fullWidthContent]}>
+      <View style={[styles.content, { width: labelWidth }]}>
         <View style={[styles.header, isRightSide && styles.rightHeader]}>
           <AppText variant="cardTitle" color={isLocked ? colors.borderStrong : colors.text}>
             {position}
@@ -83,16 +88,14 @@ export function PositionButton({
 const styles = StyleSheet.create({
   button: {
     width: '50%',
-    minHeight: 160,
-    justifyContent: 'center',
+
     paddingHorizontal: '3.5%',
-    paddingVertical: spacing.sm,
+    paddingBottom: spacing.sm,
     borderRadius: radii.lg,
   },
   rightButton: { alignItems: 'flex-end' },
   pressed: { backgroundColor: colors.card },
-  content: { width: '64%', gap: 2 },
-  fullWidthContent: { width: '100%' },
+  content: { gap: 2 },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   rightHeader: { flexDirection: 'row-reverse' },
   mutedLine: { fontFamily: fonts.medium },

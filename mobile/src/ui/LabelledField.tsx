@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { FieldError } from './FieldError';
+
+interface LabelledFieldProps {
+  /** Visual only; the control in `children` supplies its own accessible name. */
+  label: string;
+  errorMessage?: string;
+  children: ReactNode;
+}
+
+export function LabelledField({ label, errorMessage, children }: LabelledFieldProps) {
+  return (
+    <View style={styles.field}>
+      <AppText aria-hidden variant="label">
+        {label}
+      </AppText>
+      {children}
+      <FieldError message={errorMessage} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+});
