@@ -1,0 +1,171 @@
+import { expect, type Page } from '@playwright/test';
+import { PHOTO_STEPS, type PhotoStep } from '@treadlight/domain/analysis';
+import { POSITION_LABELS, type Position } from '@treadlight/domain/position';
+import sharp from 'sharp';
+
+import { LOOPBACK_HOST } from '@/dev/http-server';
+import { extractSignInCode, type MailInbox } from '@/dev/mail-inbox';
+import { getSamplePhotoPaths } from '@/dev/sample-photos';
+
+import { replaceFile } from './replace-file';
+
+/** A file path or encoded image. */
+export type PhotoInput = string | Buffer;
+
+const SOUND_PHOTOS = getSamplePhotoPaths('sound');
+
+/** The page object of the app: locators by role and name, and the steps that tests share. */
+export class AppPage {
+  private constructor(
+    readonly page: Page,
+    private readonly inbox: MailInbox,
+    private readonly cameraFeedPath: string,
+  ) {}
+
+  static async create(page: Page, inbox: MailInbox, cameraFeedPath: string) {
+    const app = new AppPage(page, inbox, cameraFeedPath);
+    await app.setCameraFeed(SOUND_PHOTOS.tread);
+    return app;
+  }
+
+  getButton(name: string | RegExp) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  getDialogButton(name: string | RegExp) {
+    return this.page.getByRole('dialog').getByRole('button', { name, exact: true });
+  }
+
+  getPositionButton(position: Position) {
+    return this.getButton(new RegExp(`^${position}, `));
+  }
+
+  getHeading(name: string | RegExp) {
+    return this.page.getByRole('heading', { name, exact: true });
+  }
+
+  getField(name: string) {
+    return this.page.getByRole('textbox', { name, exact: true });
+  }
+
+  /** Skips the screens that the navigator keeps mounted behind the current one. */
+  getText(text: string | RegExp) {
+    return this.page
+      .getByText(text, { exact: true })
+      .and(this.page.locator(':not([aria-hidden="true"] *)'))
+      .filter({ visible: true });
+  }
+
+  async openTab(name: 'Garage' | 'History' | 'Plan' | 'Settings') {
+    await this.page.getByRole('tab', { name }).click();
+  }
+
+  /** Opens the app, requests a code for `email` and returns the code that arrived by SMTP. */
+  async requestCode(email: string) {
+    await this.page.goto('/');
+    await this.getButton('Get started').click();
+    await this.getField('E-mail').fill(email);
+    await this.getButton('Send code').click();
+    await expect(this.getField('Six-digit code')).toBeVisible();
+    return extractSignInCode(this.inbox.listMessages(email)[0]);
+  }
+
+  async submitCode(code: string) {
+    await this.getField('Six-digit code').fill(code);
+    await this.getButton('Sign in').click();
+  }
+
+  /** Signs in to an account that has accepted the disclaimer, and waits for the Garage. */
+  async signIn({ email }: { email: string }) {
+    await this.submitCode(await this.requestCode(email));
+    await expect(this.getHeading('Garage')).toBeVisible();
+  }
+
+  async addVehicle(nickname: string) {
+    await this.getButton('Add vehicle').click();
+    await this.getField('Nickname').fill(nickname);
+    await this.getButton('Save').click();
+    await expect(this.getPositionButton('FL')).toBeVisible();
+  }
+
+  async openVehicle(nickname = 'Family car') {
+    await this.page.getByRole('button', { name: nickname }).click();
+    await expect(this.getPositionButton('FL')).toBeVisible();
+  }
+
+  /** Opens Capture from Vehicle detail. */
+  async openCapture(position: Position = 'FL') {
+    await this.getButton('New check').click();
+    await this.getDialogButton(new RegExp(POSITION_LABELS[position])).click();
+  }
+
+  /** Takes effect when the camera next starts. Chromium's MJPEG reader needs a baseline JPEG. */
+  async setCameraFeed(photo: PhotoInput) {
+    await replaceFile(this.cameraFeedPath, await sharp(photo).jpeg({ quality: 95 }).toBuffer());
+  }
+
+  /** Photographs the current feed, and shows `nextPhoto` to the camera of the next step. */
+  async takePhoto(nextPhoto: PhotoInput = SOUND_PHOTOS.tread) {
+    await this.getButton('Take photo').click();
+    await expect(this.getButton('Use photo')).toBeVisible();
+    await this.setCameraFeed(nextPhoto);
+    await this.getButton('Use photo').click();
+  }
+
+  /** Takes the three photos in an open Capture whose camera already shows the tread. */
+  async takePhotos(photos: Record<PhotoStep, PhotoInput> = SOUND_PHOTOS) {
+    await this.takePhoto(photos.sidewall);
+    await this.takePhoto(photos.wheel);
+    await this.takePhoto();
+  }
+
+  async pickPhoto(photo: PhotoInput) {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.getButton('Choose from library').click();
+    const file =
+      typeof photo === 'string'
+        ? photo
+        : { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: photo };
+    await (await fileChooser).setFiles(file);
+  }
+
+  async pickPhotos(photos: Record<PhotoStep, PhotoInput> = SOUND_PHOTOS) {
+    for (const step of PHOTO_STEPS) {
+      await this.pickPhoto(photos[step]);
+      await this.getButton('Use photo').click();
+    }
+  }
+
+  /** From Vehicle detail: photographs `photos` through the camera and submits them. */
+  async submitInspection(
+    position: Position = 'FL',
+    photos: Record<PhotoStep, PhotoInput> = SOUND_PHOTOS,
+  ) {
+    await this.setCameraFeed(photos.tread);
+    await this.openCapture(position);
+    await this.takePhotos(photos);
+    await this.getButton('Submit').click();
+  }
+
+  /** Airplane mode. The app's own files still load, as they would from a phone's storage. */
+  async disableNetwork() {
+    await this.page.route(
+      (url) => url.hostname === LOOPBACK_HOST,
+      async (route) => {
+        const response = await fetch(route.request().url());
+        const body = Buffer.from(await response.arrayBuffer());
+        await route.fulfill({ body, contentType: response.headers.get('Content-Type') });
+      },
+    );
+    await this.page.context().setOffline(true);
+  }
+
+  async enableNetwork() {
+    await this.page.context().setOffline(false);
+  }
+
+  /** A cold start: only persisted state survives. */
+  async restartApp() {
+    await this.page.goto('/');
+  }
+}
