@@ -1,7 +1,7 @@
 const { expo } = require('../../mobile/app.json');
 
-// Asset paths in app.json are relative to mobile/.
-const config = JSON.parse(JSON.stringify(expo).replaceAll('./assets/', '../../mobile/assets/'));
+// Asset and plugin paths in app.json are relative to mobile/.
+const config = JSON.parse(JSON.stringify(expo).replaceAll('"./', '"../../mobile/'));
 
 module.exports = {
   ...config,

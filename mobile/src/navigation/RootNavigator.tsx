@@ -73,6 +73,15 @@ export function RootNavigator() {
           <Stack.Screen name="vehicles/[vehicleId]/index" />
           <Stack.Screen name="vehicles/[vehicleId]/edit" />
           <Stack.Screen name="vehicles/[vehicleId]/positions/[position]" />
+          <Stack.Screen name="vehicles/[vehicleId]/checklist" />
+          <Stack.Screen name="vehicles/[vehicleId]/changes/rotation" />
+          <Stack.Screen name="vehicles/[vehicleId]/changes/replacement" />
+          <Stack.Screen name="vehicles/[vehicleId]/changes/refit" />
+          <Stack.Screen name="vehicles/[vehicleId]/tyres/index" />
+          <Stack.Screen name="vehicles/[vehicleId]/tyres/[tyreId]/index" />
+          <Stack.Screen name="vehicles/[vehicleId]/tyres/[tyreId]/history" />
+          <Stack.Screen name="vehicles/[vehicleId]/tyres/[tyreId]/depth" />
+          <Stack.Screen name="vehicles/[vehicleId]/tyres/[tyreId]/compare" />
           <Stack.Screen name="capture" />
           <Stack.Screen name="retake" />
           <Stack.Screen name="walk-round" />

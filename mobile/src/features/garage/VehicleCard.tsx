@@ -17,9 +17,11 @@ import { useIsInspectionDue } from '../reminders/use-is-inspection-due';
 import { getUploadStatus } from '../uploads/upload-status';
 import { usePositionRatings, type PositionRatings } from '../vehicle/use-position-ratings';
 import { formatVehicleModel, getLastInspectedAt } from '../vehicle/vehicle-status';
+import { useAlertChips } from '../vehicle-summary/use-alert-chips';
 import { PositionDotMap } from './PositionDotMap';
 
 const RATINGS_BY_URGENCY: Rating[] = ['seek_professional', 'monitor', 'inconclusive', 'good'];
+const TONES_BY_URGENCY: ChipProps['tone'][] = ['danger', 'warning', 'brand', 'neutral', 'success'];
 
 export function VehicleCard({ vehicle }: { vehicle: Vehicle }) {
   const ratings = usePositionRatings(vehicle);
@@ -28,7 +30,7 @@ export function VehicleCard({ vehicle }: { vehicle: Vehicle }) {
   const lastInspectedAt = getLastInspectedAt(vehicle);
   const modelText = formatVehicleModel(vehicle);
 
-  const chips = listRatingChips(ratings);
+  const chips = [...listRatingChips(ratings), ...useAlertChips(vehicle)].sort(compareUrgency);
   if (isDue) chips.push({ label: 'Check due', tone: 'brand', icon: 'bell' });
   if (uploadState) chips.push(getUploadStatus(uploadState));
   if (vehicle.isReadOnly) chips.push({ label: 'Read-only', icon: 'lock' });
@@ -60,6 +62,10 @@ export function VehicleCard({ vehicle }: { vehicle: Vehicle }) {
       </View>
     </Card>
   );
+}
+
+function compareUrgency(first: ChipProps, second: ChipProps): number {
+  return TONES_BY_URGENCY.indexOf(first.tone) - TONES_BY_URGENCY.indexOf(second.tone);
 }
 
 function listRatingChips(ratings: PositionRatings): ChipProps[] {

@@ -13,6 +13,7 @@ import { ScreenTitle } from '../../ui/ScreenTitle';
 import { TopBar } from '../../ui/TopBar';
 import { RestrictionNotice } from '../plan/RestrictionNotice';
 import { getPositionRestriction } from '../plan/restrictions';
+import { FittedTyreLink } from '../tyres/TyreLinks';
 import { VehicleLoader, type LoadedVehicle } from '../vehicle/VehicleLoader';
 import { InspectionList } from './InspectionList';
 import { InspectionRow } from './InspectionRow';
@@ -40,6 +41,7 @@ function PositionHistory({
         title={POSITION_LABELS[position]}
         description="Every check at this corner, newest first."
       />
+      <FittedTyreLink vehicleId={vehicle.id} position={position} />
       {restriction && <RestrictionNotice restriction={restriction} />}
     </>
   );

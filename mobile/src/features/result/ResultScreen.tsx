@@ -18,6 +18,8 @@ import { RestrictionNotice } from '../plan/RestrictionNotice';
 import { getPositionRestriction } from '../plan/restrictions';
 import { ScanUsage } from '../plan/ScanUsage';
 import { InspectionReportButton } from '../sharing/InspectionReportButton';
+import { InspectionTyreNotices } from '../tyres/InspectionTyreNotices';
+import { InspectedTyreLink } from '../tyres/TyreLinks';
 import { DeleteInspectionButton } from './DeleteInspectionButton';
 import { FindingsSection } from './FindingsSection';
 import { InspectionLoader } from './InspectionLoader';
@@ -54,6 +56,7 @@ function Result({ inspection }: { inspection: Inspection }) {
         title={POSITION_LABELS[inspection.position]}
         description={formatDateTime(inspection.capturedAt)}
       />
+      <InspectionTyreNotices inspection={inspection} />
       {rating ? (
         <>
           <RatingSummary inspection={inspection} rating={rating} />
@@ -70,6 +73,7 @@ function Result({ inspection }: { inspection: Inspection }) {
       {inspection.status !== 'uploading' && (
         <NotesSection inspection={inspection} isEditable={isEditable} />
       )}
+      <InspectedTyreLink inspection={inspection} />
       {restriction && <RestrictionNotice restriction={restriction} />}
       <DisclaimerNote />
       {entitlement && <ScanUsage entitlement={entitlement} />}

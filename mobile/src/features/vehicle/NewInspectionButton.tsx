@@ -1,5 +1,5 @@
 import { countRemainingScans, isPositionUnlocked } from '@treadlight/domain/plan';
-import { POSITION_LABELS, POSITIONS, type Position } from '@treadlight/domain/position';
+import { POSITIONS, type Position } from '@treadlight/domain/position';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 

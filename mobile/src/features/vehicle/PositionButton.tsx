@@ -33,7 +33,7 @@ export function PositionButton({
   minHeight,
   onPress,
 }: PositionButtonProps) {
-  const { latestInspection, unfinishedInspection } = vehicle.positions[position];
+  const { latestInspection, unfinishedInspection, standingWarning } = vehicle.positions[position];
   const rating = usePositionRatings(vehicle)[position];
   const unfinishedStatus = useInspectionStatus(unfinishedInspection);
   const isRightSide = position.endsWith('R');
@@ -42,6 +42,9 @@ export function PositionButton({
     { text: POSITION_LABELS[position] },
     rating ? { text: RATING_LABELS[rating], tone: RATING_APPEARANCES[rating].tone } : null,
     latestInspection ? { text: formatDate(latestInspection.capturedAt) } : null,
+    standingWarning
+      ? { text: 'Warning stands', tone: RATING_APPEARANCES.seek_professional.tone }
+      : null,
     !rating && !isLocked ? { text: 'Not checked' } : null,
     unfinishedStatus ? { text: unfinishedStatus.label, tone: unfinishedStatus.tone } : null,
     isLocked ? { text: 'Locked' } : null,

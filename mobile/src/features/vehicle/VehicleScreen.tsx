@@ -12,8 +12,11 @@ import { RestrictionNotice } from '../plan/RestrictionNotice';
 import { POSITION_LOCKED, VEHICLE_READ_ONLY } from '../plan/restrictions';
 import { UpgradeDialog } from '../plan/UpgradeDialog';
 import { VehicleReportButton } from '../sharing/VehicleReportButton';
+import { TyreCareSection } from '../tyres/TyreCareSection';
 import { QueuedVehicleNotice } from '../uploads/QueuedVehicleNotice';
 import { DeleteVehicleButton } from '../vehicle-form/DeleteVehicleButton';
+import { SummaryCard } from '../vehicle-summary/SummaryCard';
+import { SummaryDetails } from '../vehicle-summary/SummaryDetails';
 import { WalkRoundButton } from '../walk-round/WalkRoundButton';
 import { CarDiagram } from './CarDiagram';
 import { NewInspectionButton } from './NewInspectionButton';
@@ -58,8 +61,11 @@ function VehicleDetail({ vehicle, entitlement }: LoadedVehicle) {
       />
       <QueuedVehicleNotice vehicleId={vehicle.id} />
       {vehicle.isReadOnly && <RestrictionNotice restriction={VEHICLE_READ_ONLY} />}
+      <SummaryCard vehicle={vehicle} />
       <CarDiagram vehicle={vehicle} plan={entitlement.plan} onPressPosition={openPosition} />
       {!vehicle.isReadOnly && <WalkRoundButton vehicleId={vehicle.id} />}
+      <SummaryDetails vehicle={vehicle} />
+      <TyreCareSection vehicle={vehicle} />
       <VehicleReportButton vehicle={vehicle} />
       {vehicle.isReadOnly && <DeleteVehicleButton vehicle={vehicle} />}
       <UpgradeDialog
