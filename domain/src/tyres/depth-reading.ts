@@ -1,7 +1,15 @@
 import { z } from 'zod';
 
 import { positionSchema } from '../position';
-import { depthUnitSchema, MAX_DEPTH_MM, parseDepth, roundDepth, type DepthUnit } from './depth';
+import {
+  depthUnitSchema,
+  MAX_DEPTH_MM,
+  parseDepth,
+  roundDepth,
+  type Depth,
+  type DepthUnit,
+} from './depth';
+import { recordDaySchema } from './record-day';
 import { recordTimeSchema } from './record-time';
 
 const DEPTH_TEXT_MAX_LENGTH = 40;
@@ -21,27 +29,42 @@ export const depthReadingSchema = z.object({
 });
 export type DepthReading = z.infer<typeof depthReadingSchema>;
 
+const depthFieldsSchema = z.object({
+  depth: z.union(
+    [z.number(), z.string().max(DEPTH_TEXT_MAX_LENGTH, SYNTAX_MESSAGE)],
+    SYNTAX_MESSAGE,
+  ),
+  /** Applies when `depth` names no unit. */
+  unit: depthUnitSchema.default('mm'),
+});
+
+function resolveDepth(
+  { depth: input, unit }: z.infer<typeof depthFieldsSchema>,
+  context: z.RefinementCtx,
+): Depth {
+  const depth = parseDepth(String(input), unit);
+  if (depth && depth.depthMm <= MAX_DEPTH_MM) return depth;
+
+  const message = depth ? RANGE_MESSAGES[depth.unit] : SYNTAX_MESSAGE;
+  context.addIssue({ code: 'custom', path: ['depth'], message });
+  return z.NEVER;
+}
+
+export const depthFormSchema = depthFieldsSchema
+  .extend({ day: recordDaySchema })
+  .transform((fields, context) => ({ day: fields.day, ...resolveDepth(fields, context) }));
+
 /** A client-generated `id` makes the request idempotent. `measuredAt` defaults to now. */
-export const depthReadingInputSchema = z
-  .object({
+export const depthReadingInputSchema = depthFieldsSchema
+  .extend({
     id: z.uuid().optional(),
     position: positionSchema,
-    depth: z.union(
-      [z.number(), z.string().max(DEPTH_TEXT_MAX_LENGTH, SYNTAX_MESSAGE)],
-      SYNTAX_MESSAGE,
-    ),
-    /** Applies when `depth` names no unit. */
-    unit: depthUnitSchema.default('mm'),
     measuredAt: recordTimeSchema.optional(),
   })
-  .transform(({ depth: depthInput, unit, ...fields }, context) => {
-    const depth = parseDepth(String(depthInput), unit);
-    if (depth && depth.depthMm <= MAX_DEPTH_MM) return { ...fields, ...depth };
-
-    const message = depth ? RANGE_MESSAGES[depth.unit] : SYNTAX_MESSAGE;
-    context.addIssue({ code: 'custom', path: ['depth'], message });
-    return z.NEVER;
-  });
+  .transform(({ depth, unit, ...fields }, context) => ({
+    ...fields,
+    ...resolveDepth({ depth, unit }, context),
+  }));
 export type DepthReadingRequest = z.input<typeof depthReadingInputSchema>;
 export type DepthReadingInput = z.output<typeof depthReadingInputSchema>;
 

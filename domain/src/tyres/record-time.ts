@@ -1,19 +1,20 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
-const MIN_RECORD_YEAR = 2000;
+export const MIN_RECORD_YEAR = 2000;
 const MAX_CLOCK_SKEW_MS = millisecondsInDay;
 
-export const FUTURE_DATE_MESSAGE = "That date hasn't come yet. Choose today or an earlier day.";
+export const DATE_MESSAGES = {
+  invalid: 'Enter a full date.',
+  tooEarly: `Choose a date in ${MIN_RECORD_YEAR} or later.`,
+  future: "That date hasn't come yet. Choose today or an earlier day.",
+};
 
 /** The time of a change, depth reading or checklist. The server caps it at the time of arrival. */
 export const recordTimeSchema = z.iso
-  .datetime({ offset: true, error: 'Enter a full date.', abort: true })
-  .refine(
-    (time) => Date.parse(time) >= Date.UTC(MIN_RECORD_YEAR, 0, 1),
-    `Choose a date in ${MIN_RECORD_YEAR} or later.`,
-  )
-  .refine((time) => Date.parse(time) <= Date.now() + MAX_CLOCK_SKEW_MS, FUTURE_DATE_MESSAGE);
+  .datetime({ offset: true, error: DATE_MESSAGES.invalid, abort: true })
+  .refine((time) => Date.parse(time) >= Date.UTC(MIN_RECORD_YEAR, 0, 1), DATE_MESSAGES.tooEarly)
+  .refine((time) => Date.parse(time) <= Date.now() + MAX_CLOCK_SKEW_MS, DATE_MESSAGES.future);
 
 /** Orders ISO timestamps from oldest to newest. */
 export function compareTimes(first: string, second: string): number {

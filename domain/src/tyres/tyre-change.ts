@@ -11,7 +11,7 @@ function hasUniqueValues(values: readonly string[]): boolean {
   return new Set(values).size === values.length;
 }
 
-const rotationSchema = z.object({
+export const rotationSchema = z.object({
   kind: z.literal('rotation'),
   /** Maps each source position to its destination. */
   moves: z
@@ -27,7 +27,7 @@ const rotationSchema = z.object({
 });
 export type RotationMoves = z.infer<typeof rotationSchema>['moves'];
 
-const replacementSchema = z.object({
+export const replacementSchema = z.object({
   kind: z.literal('replacement'),
   positions: z
     .array(positionSchema)
@@ -36,10 +36,13 @@ const replacementSchema = z.object({
   setName: createNullableTextSchema(SET_NAME_MAX_LENGTH).default(null),
 });
 
-const refitSchema = z.object({
+const fittingSchema = z.object({ tyreId: tyreIdSchema, position: positionSchema });
+export type Fitting = z.infer<typeof fittingSchema>;
+
+export const refitSchema = z.object({
   kind: z.literal('refit'),
   fittings: z
-    .array(z.object({ tyreId: tyreIdSchema, position: positionSchema }))
+    .array(fittingSchema)
     .min(1, 'Choose at least one tyre to put back on.')
     .refine(
       (fittings) => hasUniqueValues(fittings.map((fitting) => fitting.position)),

@@ -17,3 +17,11 @@ export function getInspectionListKey({ vehicleId, position }: InspectionFilter) 
 export function getInspectionKey(inspectionId: string) {
   return [...INSPECTION_DETAILS_KEY, inspectionId];
 }
+
+export function getVehicleTyresKey(vehicleId: string) {
+  return ['tyres', vehicleId];
+}
+
+export function getTyreInspectionListKey(vehicleId: string, tyreId: string) {
+  return [...INSPECTION_LISTS_KEY, { vehicleId, tyreId }];
+}

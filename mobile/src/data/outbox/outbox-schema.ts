@@ -2,6 +2,8 @@ import { photoStepSchema } from '@treadlight/domain/analysis';
 import { inspectionSchema } from '@treadlight/domain/inspection';
 import { positionSchema } from '@treadlight/domain/position';
 import { problemSchema } from '@treadlight/domain/problem';
+import { checklistSchema } from '@treadlight/domain/tyres/checklist';
+import { depthReadingSchema } from '@treadlight/domain/tyres/depth-reading';
 import { vehicleSchema } from '@treadlight/domain/vehicle';
 import { z } from 'zod';
 
@@ -24,7 +26,7 @@ const rejectionSchema = problemSchema.pick({ code: true, detail: true, resetsOn:
 export type Rejection = z.infer<typeof rejectionSchema>;
 
 const baseItemSchema = z.object({
-  /** The id of the vehicle or inspection; it makes the request idempotent. */
+  /** The id of the resource to create; it makes the request idempotent. */
   id: z.uuid(),
   queuedAt: z.iso.datetime(),
   rejection: rejectionSchema.nullable(),
@@ -55,11 +57,29 @@ const queuedInspectionSchema = baseItemSchema.extend({
 });
 export type QueuedInspection = z.infer<typeof queuedInspectionSchema>;
 
-export type QueueItem = QueuedVehicle | QueuedInspection;
+const queuedChecklistSchema = baseItemSchema.extend({
+  kind: z.literal('checklist'),
+  vehicleId: z.uuid(),
+  record: checklistSchema,
+});
+
+const queuedDepthReadingSchema = baseItemSchema.extend({
+  kind: z.literal('depthReading'),
+  vehicleId: z.uuid(),
+  record: depthReadingSchema,
+});
+
+const queueItemSchema = z.discriminatedUnion('kind', [
+  queuedVehicleSchema,
+  queuedInspectionSchema,
+  queuedChecklistSchema,
+  queuedDepthReadingSchema,
+]);
+export type QueueItem = z.infer<typeof queueItemSchema>;
 
 /** Drafts and the queue share one row, so submitting a draft is a single atomic write. */
 export const outboxSchema = z.object({
-  queue: z.array(z.discriminatedUnion('kind', [queuedVehicleSchema, queuedInspectionSchema])),
+  queue: z.array(queueItemSchema),
   /** Keyed by `getDraftKey`. */
   drafts: z.record(z.string(), localPhotosSchema),
 });

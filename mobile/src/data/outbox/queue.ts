@@ -69,7 +69,7 @@ export function dequeueItem(sentItem: QueueItem): Promise<void> {
 /** Deletes each queue item and draft that belongs to the vehicle or inspection `resourceId`. */
 export function discardFromOutbox(resourceId: string): Promise<void> {
   const isDiscarded = (item: QueueItem) =>
-    item.id === resourceId || (item.kind === 'inspection' && item.vehicleId === resourceId);
+    item.id === resourceId || (item.kind !== 'vehicle' && item.vehicleId === resourceId);
   return updateOutbox(({ queue, drafts }) => ({
     queue: queue.filter((item) => !isDiscarded(item)),
     drafts: Object.fromEntries(Object.entries(drafts).filter(([key]) => !key.includes(resourceId))),

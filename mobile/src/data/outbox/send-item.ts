@@ -13,6 +13,7 @@ import { documentStore } from '../../services/file-stores';
 import { appendJpegPart } from '../../services/multipart';
 import { cacheInspection, cacheVehicle } from '../cache-updates';
 import type { LocalPhotos, QueuedInspection, QueuedVehicle, QueueItem } from './outbox-schema';
+import { sendManualRecord } from './send-manual-record';
 
 async function buildForm(fields: Partial<InspectionSubmission>, photos: LocalPhotos) {
   const form = new FormData();
@@ -64,6 +65,7 @@ export async function sendItem(
     if (!signal.aborted) cacheVehicle(vehicle);
     return;
   }
+  if (item.kind !== 'inspection') return sendManualRecord(item, signal);
   const options: UploadOptions = {
     signal,
     onUploadProgress: ({ progress }) => onProgress(progress ?? 0),

@@ -1,0 +1,3 @@
+import { RefitScreen } from '../../../../src/features/tyre-changes/RefitScreen';
+
+export default RefitScreen;

@@ -1,0 +1,3 @@
+import { ReplacementScreen } from '../../../../src/features/tyre-changes/ReplacementScreen';
+
+export default ReplacementScreen;

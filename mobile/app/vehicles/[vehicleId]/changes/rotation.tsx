@@ -1,0 +1,3 @@
+import { RotationScreen } from '../../../../src/features/tyre-changes/RotationScreen';
+
+export default RotationScreen;

@@ -1,0 +1,3 @@
+import { ChecklistScreen } from '../../../src/features/checklist/ChecklistScreen';
+
+export default ChecklistScreen;

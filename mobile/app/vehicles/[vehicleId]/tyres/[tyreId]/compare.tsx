@@ -1,0 +1,3 @@
+import { ComparisonScreen } from '../../../../../src/features/comparison/ComparisonScreen';
+
+export default ComparisonScreen;

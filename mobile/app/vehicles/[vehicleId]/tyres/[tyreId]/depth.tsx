@@ -1,0 +1,3 @@
+import { DepthFormScreen } from '../../../../../src/features/tread-depth/DepthFormScreen';
+
+export default DepthFormScreen;

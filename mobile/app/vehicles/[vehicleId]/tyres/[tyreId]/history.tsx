@@ -1,0 +1,3 @@
+import { TyreHistoryScreen } from '../../../../../src/features/tyres/TyreHistoryScreen';
+
+export default TyreHistoryScreen;

@@ -1,0 +1,3 @@
+import { TyreScreen } from '../../../../../src/features/tyres/TyreScreen';
+
+export default TyreScreen;

@@ -1,0 +1,3 @@
+import { TyresScreen } from '../../../../src/features/tyres/TyresScreen';
+
+export default TyresScreen;

@@ -1,0 +1,80 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { listRemovedSets } from '@treadlight/domain/tyres/removed-sets';
+import { refitSchema } from '@treadlight/domain/tyres/tyre-change';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { FormProvider, useController, useForm } from 'react-hook-form';
+
+import { Button } from '../../ui/Button';
+import { EmptyView } from '../../ui/EmptyView';
+import { Screen } from '../../ui/Screen';
+import { TopBar } from '../../ui/TopBar';
+import { TyresLoader, type LoadedTyres } from '../tyres/TyresLoader';
+import { changeTimingSchema, useDefaultTiming } from './change-timing';
+import { ChangeFormLayout } from './ChangeFormLayout';
+import { createDefaultFittings, FittingFields } from './FittingFields';
+
+const formSchema = refitSchema.extend(changeTimingSchema.shape);
+
+export function RefitScreen() {
+  return <TyresLoader>{(loaded) => <RefitForm {...loaded} />}</TyresLoader>;
+}
+
+function RefitForm(loaded: LoadedTyres) {
+  // Captured on mount, so that a refetch cannot reorder the sets under the driver's selection.
+  const [removedSets] = useState(() => listRemovedSets(loaded.vehicleTyres.tyres));
+  const defaultTiming = useDefaultTiming();
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: {
+      kind: 'refit' as const,
+      fittings: createDefaultFittings(removedSets[0]),
+      ...defaultTiming,
+    },
+  });
+  const { field, fieldState } = useController({ control: form.control, name: 'fittings' });
+
+  const openNewSetForm = () =>
+    router.replace({
+      pathname: '/vehicles/[vehicleId]/changes/replacement',
+      params: { vehicleId: loaded.vehicle.id, position: 'all', before: defaultTiming.before },
+    });
+
+  if (removedSets.length === 0) {
+    return (
+      <Screen
+        topBar={<TopBar title="Seasonal set" />}
+        footer={<Button label="Add a new set" icon="plus" onPress={openNewSetForm} />}
+      >
+        <EmptyView
+          icon="cloud-snow"
+          title="No earlier tyres yet"
+          message="Add the set that has just gone on. The tyres it replaces will wait here for next season."
+        />
+      </Screen>
+    );
+  }
+  return (
+    <FormProvider {...form}>
+      <ChangeFormLayout
+        {...loaded}
+        kind="refit"
+        description="Which tyres went back on? They bring their history with them."
+      >
+        <FittingFields
+          removedSets={removedSets}
+          fittings={field.value}
+          onChange={field.onChange}
+          errorMessage={fieldState.error?.message}
+        >
+          <Button
+            label="Add a new set instead"
+            icon="plus"
+            variant="text"
+            onPress={openNewSetForm}
+          />
+        </FittingFields>
+      </ChangeFormLayout>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,40 @@
+import { POSITIONS, type Position } from '@treadlight/domain/position';
+import Svg, { Rect } from 'react-native-svg';
+
+import { colors } from '../../theme';
+
+const TYRE_ORIGINS: Record<Position, { x: number; y: number }> = {
+  FL: { x: 0, y: 7 },
+  FR: { x: 29, y: 7 },
+  RL: { x: 0, y: 35 },
+  RR: { x: 29, y: 35 },
+};
+
+/** A small car from above with `position` highlighted; null highlights nothing. */
+export function PositionGlyph({ position }: { position: Position | null }) {
+  return (
+    <Svg aria-hidden width={36} height={56} viewBox="0 0 36 56">
+      <Rect
+        x={6}
+        y={1}
+        width={24}
+        height={54}
+        rx={9}
+        fill={colors.border}
+        stroke={colors.borderStrong}
+      />
+      <Rect x={10} y={16} width={16} height={7} rx={2.5} fill={colors.surface} />
+      <Rect x={11} y={43} width={14} height={5} rx={2} fill={colors.surface} />
+      {POSITIONS.map((corner) => (
+        <Rect
+          key={corner}
+          {...TYRE_ORIGINS[corner]}
+          width={7}
+          height={14}
+          rx={2.5}
+          fill={corner === position ? colors.brand : colors.borderStrong}
+        />
+      ))}
+    </Svg>
+  );
+}
