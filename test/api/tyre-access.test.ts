@@ -2,8 +2,8 @@ import { FRONT_TO_REAR_MOVES } from '@treadlight/domain/tyres/rotation-patterns'
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
+import { getSuccessBody } from '@/dev/api-client';
 import { withUserTransaction } from '@/lib/db/transaction';
-import { getSuccessBody } from '@/test/support/api-client';
 import { startTestBackend, type TestBackend } from '@/test/support/test-backend';
 import type { TestUser } from '@/test/support/test-user';
 

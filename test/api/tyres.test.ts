@@ -7,8 +7,8 @@ import { createTyreId } from '@treadlight/domain/tyres/tyre-id';
 import { vehiclePageSchema } from '@treadlight/domain/vehicle';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
+import { getSuccessBody } from '@/dev/api-client';
 import { buildAnalysisResult } from '@/test/stand-ins/stub-results';
-import { getSuccessBody } from '@/test/support/api-client';
 import { startTestBackend, type TestBackend } from '@/test/support/test-backend';
 import type { TestUser } from '@/test/support/test-user';
 

@@ -3,13 +3,13 @@ import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { createApiClient, getSuccessBody } from '@/dev/api-client';
 import { startMailInbox } from '@/dev/mail-inbox';
 import { startSandboxStore } from '@/dev/sandbox-store';
 import { startWorker } from '@/lib/jobs/worker';
 import { parseWorkerSettings } from '@/lib/settings/settings';
 
 import { createStubAnalyser } from '../stand-ins/stub-analyser';
-import { createApiClient, getSuccessBody } from './api-client';
 import { startApiProcess, type ProcessSettings } from './server-process';
 import { createTestDatabase } from './test-database';
 import { signIn } from './test-user';

@@ -5,38 +5,22 @@ import { tokenPairSchema } from '@treadlight/domain/auth';
 import { inspectionSchema } from '@treadlight/domain/inspection';
 import { vehicleSchema } from '@treadlight/domain/vehicle';
 
-import { extractSignInCode, type MailInbox } from '@/dev/mail-inbox';
-
 import {
   buildForm,
   createApiClient,
   getSuccessBody,
   type ApiClient,
   type FormParts,
-} from './api-client';
+} from '@/dev/api-client';
+import { requestSignInCode, type SignInTarget } from '@/dev/sign-in-code';
+
 import { MINIMAL_JPEG } from './test-photos';
 import { waitUntil } from './wait-until';
-
-export interface SignInTarget {
-  url: string;
-  inbox: Pick<MailInbox, 'listMessages'>;
-}
 
 export type TestUser = Awaited<ReturnType<typeof signIn>>;
 
 export function createTestEmail(): string {
   return `driver-${randomUUID()}@example.com`;
-}
-
-export async function requestSignInCode(
-  { url, inbox }: SignInTarget,
-  email: string,
-): Promise<string> {
-  getSuccessBody(await createApiClient(url).post('/auth/code', { email }));
-  const [message] = inbox.listMessages(email);
-  const code = message && extractSignInCode(message);
-  if (!code) throw new Error(`The inbox has no sign-in code for ${email}`);
-  return code;
 }
 
 /** Signs in by e-mailed code and returns an HTTP client with shortcuts for common set-up. */
