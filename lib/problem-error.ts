@@ -1,4 +1,6 @@
-import type { Problem, ProblemCode } from '@treadlight/domain/problem';
+import { STATUS_CODES } from 'node:http';
+
+import { PROBLEM_STATUSES, type Problem, type ProblemCode } from '@treadlight/domain/problem';
 
 interface ProblemOptions extends Pick<Problem, 'fieldErrors' | 'resetsOn'>, ErrorOptions {
   retryAfterSeconds?: number;
@@ -28,4 +30,17 @@ export function createFieldProblem(
   fieldErrors: Record<string, string>,
 ): ProblemError {
   return new ProblemError(code, Object.values(fieldErrors).join(' '), { fieldErrors });
+}
+
+export function serialiseProblem({ code, message, options }: ProblemError): Problem {
+  const status = PROBLEM_STATUSES[code];
+  const { fieldErrors, resetsOn } = options;
+  return {
+    title: STATUS_CODES[status] ?? code,
+    status,
+    code,
+    detail: message,
+    fieldErrors,
+    resetsOn,
+  };
 }

@@ -2,9 +2,10 @@ import { text } from 'node:stream/consumers';
 
 import { z } from 'zod';
 
-import { createFieldProblem, createNotFoundError, ProblemError } from '../problem-error';
+import { createNotFoundError, ProblemError } from '../problem-error';
 import { readBodyChunks } from './request-body';
 import type { RequestContext } from './route';
+import { validateInput } from './validate-input';
 
 const JSON_BODY_LIMIT = { maxBytes: 64 * 1024, message: 'The request is larger than 64 KB.' };
 
@@ -27,26 +28,6 @@ export function readPathId({ pathParameters }: RequestContext, parameterName = '
   const result = z.guid().safeParse(pathParameters[parameterName]);
   if (!result.success) throw createNotFoundError('item');
   return result.data.toLowerCase();
-}
-
-/** Throws `validation_failed` with the first message of each field, keyed by its innermost name. */
-export function validateInput<Value>(schema: z.ZodType<Value>, input: unknown): Value {
-  const result = schema.safeParse(input, { error: describeIssue });
-  if (result.success) return result.data;
-
-  const fieldErrors: Record<string, string> = {};
-  for (const issue of result.error.issues) fieldErrors[getFieldName(issue.path)] ??= issue.message;
-  throw createFieldProblem('validation_failed', fieldErrors);
-}
-
-/** Words the issues for which the schema has no message of its own. */
-function describeIssue(issue: z.core.$ZodRawIssue): string {
-  const fieldName = getFieldName(issue.path ?? []);
-  return issue.input === undefined ? `"${fieldName}" is missing.` : `"${fieldName}" is not valid.`;
-}
-
-function getFieldName(path: PropertyKey[]): string {
-  return path.findLast((key) => typeof key === 'string') ?? 'body';
 }
 
 function parseJson(bodyText: string): unknown {

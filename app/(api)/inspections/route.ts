@@ -1,8 +1,9 @@
 import { inspectionQuerySchema, inspectionSubmissionSchema } from '@treadlight/domain/inspection';
 
 import { readPhotoUpload } from '@/lib/http/photo-upload';
-import { readQuery, validateInput } from '@/lib/http/request-input';
+import { readQuery } from '@/lib/http/request-input';
 import { defineRoute } from '@/lib/http/route';
+import { validateInput } from '@/lib/http/validate-input';
 import { listInspections } from '@/lib/inspections/inspection-queries';
 import { submitInspection } from '@/lib/inspections/submit-inspection';
 
