@@ -1,4 +1,4 @@
-import brandNames from './brand-names.json';
+import brandNames from './brand-names.json' with { type: 'json' };
 
 export const BRAND_NAMES: readonly string[] = brandNames;
 

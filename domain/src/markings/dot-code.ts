@@ -23,10 +23,10 @@ export function parseDateCode(digits: string, now: Date): DotDateResult {
 // 49 CFR 574.5 excludes G, I, O, Q, S and Z from a tyre identification number (TIN).
 const TIN_SYMBOL = '[0-9A-FHJ-NPRT-Y]';
 const NOT_A_QUANTITY = '(?! ?(?:LBS?|KG|KPA|PSI)\\b)';
-// At least 5 symbols precede the date: after only 4, a numeric group can be the manufacturer's code
+// At least 6 symbols precede the date: after fewer, a numeric group can be the manufacturer's code
 // of a TIN without a date.
 const SEPARATE_DATE_PATTERN = new RegExp(
-  `\\bDOT(?: ?${TIN_SYMBOL}){5,9} (\\d{3,4})\\b${NOT_A_QUANTITY}`,
+  `\\bDOT(?: ?${TIN_SYMBOL}){6,10} (\\d{3,4})\\b${NOT_A_QUANTITY}`,
 );
 const UNSEPARATED_DATE_PATTERN = new RegExp(`\\bDOT(?: ?${TIN_SYMBOL}){8,9}(\\d{4})\\b`);
 

@@ -105,13 +105,17 @@ export function findTyreSize(text: string): TyreSizeMatch | null {
 }
 
 const MM_PER_INCH = 25.4;
-const TRUCK_RIMS_INCHES = [16.5, 17.5, 19.5, 22.5];
+export const TRUCK_RIMS_INCHES = [16.5, 17.5, 19.5, 22.5];
 
 /**
  * Whether a metric size lies in the ranges that manufacturers produce. Typed sizes are accepted
  * outside them; recognised sizes are not.
  */
-export function isPlausibleTyreSize({ widthMm, aspectPercent, rimInches }: TyreSize): boolean {
+export function isPlausibleTyreSize({
+  widthMm,
+  aspectPercent,
+  rimInches,
+}: Pick<TyreSize, 'widthMm' | 'aspectPercent' | 'rimInches'>): boolean {
   if (widthMm === null || aspectPercent === null || rimInches === null) return true;
   if (widthMm % 10 !== 5 || aspectPercent % 5 !== 0 || aspectPercent < 25) return false;
 
