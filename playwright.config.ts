@@ -12,7 +12,8 @@ export default defineConfig({
     hasTouch: true,
     locale: 'en-GB',
     timezoneId: 'Europe/London',
-    permissions: ['camera'],
+    // Chromium treats a document that a route handler served as public, and blocks loopback for it.
+    permissions: ['camera', 'local-network-access'],
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

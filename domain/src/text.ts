@@ -35,5 +35,6 @@ export function createNullableTextSchema(
 ) {
   return createTextSchema(maxLength, normaliseText)
     .transform((text) => (text === '' ? null : text))
+    .pipe(z.string().nullable())
     .nullable();
 }
