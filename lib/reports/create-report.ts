@@ -1,0 +1,77 @@
+import type { Inspection } from '@treadlight/domain/inspection';
+import type { ReportQuery } from '@treadlight/domain/report';
+import sharp from 'sharp';
+
+import type { UserContext } from '../context';
+import type { Transaction } from '../db/database';
+import { withUserTransaction } from '../db/transaction';
+import type { Download } from '../http/download-response';
+import { loadInspection } from '../inspections/inspection-queries';
+import { readOwnedPhoto } from '../photos/read-photo';
+import { loadEntitlement } from '../plans/entitlement';
+import { ProblemError } from '../problem-error';
+import { loadVehicleTyres } from '../tyres/tyre-queries';
+import { loadVehicle } from '../vehicles/vehicle-queries';
+import { listReportedInspections, renderReport } from './render-report';
+import type { ReportRecords } from './report-content';
+
+// About 270 dpi at the printed size, and small enough to send by e-mail.
+const PHOTO_LONG_SIDE_PX = 800;
+
+export async function createVehicleReport(
+  context: UserContext,
+  vehicleId: string,
+  query: ReportQuery,
+): Promise<Download> {
+  const records = await withUserTransaction(context, (transaction) =>
+    loadReportRecords(transaction, vehicleId, null),
+  );
+  return createReport(context, records, query, 'treadlight-car-report.pdf');
+}
+
+export async function createInspectionReport(
+  context: UserContext,
+  inspectionId: string,
+  query: ReportQuery,
+): Promise<Download> {
+  const records = await withUserTransaction(context, async (transaction) => {
+    const inspection = await loadInspection(transaction, inspectionId);
+    if (inspection.status !== 'done') {
+      throw new ProblemError('conflict', 'This check has no result yet, so it has no report.');
+    }
+    return loadReportRecords(transaction, inspection.vehicleId, inspection);
+  });
+  return createReport(context, records, query, 'treadlight-tyre-report.pdf');
+}
+
+async function loadReportRecords(
+  transaction: Transaction,
+  vehicleId: string,
+  inspection: Inspection | null,
+): Promise<ReportRecords> {
+  const { plan } = await loadEntitlement(transaction);
+  const vehicle = await loadVehicle(transaction, vehicleId);
+  const vehicleTyres = await loadVehicleTyres(transaction, vehicleId);
+  return { vehicle, vehicleTyres, plan, inspection };
+}
+
+async function createReport(
+  context: UserContext,
+  records: ReportRecords,
+  { timeZone }: ReportQuery,
+  fileName: string,
+): Promise<Download> {
+  const photos = listReportedInspections(records).flatMap(({ inspection }) => inspection.photos);
+  const jpegEntries = await Promise.all(
+    photos.map(async ({ id }) => [id, await readPrintablePhoto(context, id)] as const),
+  );
+  const content = { ...records, jpegsByPhotoId: new Map(jpegEntries), now: new Date(), timeZone };
+  return { fileName, contentType: 'application/pdf', body: await renderReport(content) };
+}
+
+async function readPrintablePhoto(context: UserContext, photoId: string): Promise<Uint8Array> {
+  return sharp(await readOwnedPhoto(context, photoId, 'full'))
+    .resize(PHOTO_LONG_SIDE_PX, PHOTO_LONG_SIDE_PX, { fit: 'inside' })
+    .jpeg()
+    .toBuffer();
+}

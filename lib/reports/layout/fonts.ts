@@ -1,0 +1,78 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import fontkit from '@pdf-lib/fontkit';
+import type { PDFDocument, PDFFont } from 'pdf-lib';
+
+import type { FontRole } from './theme';
+
+export interface EmbeddedFont {
+  pdfFont: PDFFont;
+  codePoints: ReadonlySet<number>;
+  /** Returns the advance width at a font size of 1. */
+  measureGrapheme(grapheme: string): number;
+}
+
+/** The fonts of each role, in order of preference. */
+export type ReportFonts = Record<FontRole, readonly [EmbeddedFont, ...EmbeddedFont[]]>;
+
+// Inter covers Latin, Greek and Cyrillic; these add the remaining European scripts.
+const SCRIPT_FONTS = [
+  {
+    pattern: /\p{Script=Armenian}/u,
+    fileName: 'noto-sans-armenian/500Medium/NotoSansArmenian_500Medium.ttf',
+  },
+  {
+    pattern: /\p{Script=Georgian}/u,
+    fileName: 'noto-sans-georgian/500Medium/NotoSansGeorgian_500Medium.ttf',
+  },
+];
+
+// pdf-lib writes widths and Unicode mappings only for the glyphs in the character map, so
+// features that substitute other glyphs must be off.
+const FONT_FEATURES = { calt: false, ccmp: false, liga: false, locl: false, frac: false };
+
+/** Embeds the brand's fonts, and a further font for each script that `userText` needs. */
+export async function embedReportFonts(
+  document: PDFDocument,
+  userText: string,
+): Promise<ReportFonts> {
+  document.registerFontkit(fontkit);
+  const scriptFonts = await Promise.all(
+    SCRIPT_FONTS.filter(({ pattern }) => pattern.test(userText)).map(({ fileName }) =>
+      embedFont(document, fileName),
+    ),
+  );
+  return {
+    display: [await embedFont(document, 'bebas-neue/400Regular/BebasNeue_400Regular.ttf')],
+    regular: [await embedFont(document, 'inter/400Regular/Inter_400Regular.ttf'), ...scriptFonts],
+    bold: [await embedFont(document, 'inter/700Bold/Inter_700Bold.ttf'), ...scriptFonts],
+  };
+}
+
+export function hasGlyphs({ codePoints }: EmbeddedFont, text: string): boolean {
+  return Array.from(text).every((character) => codePoints.has(character.codePointAt(0) ?? 0));
+}
+
+async function embedFont(document: PDFDocument, fileName: string): Promise<EmbeddedFont> {
+  const fontPath = path.join(
+    /* turbopackIgnore: true */ process.cwd(),
+    'node_modules/@expo-google-fonts',
+    fileName,
+  );
+  const pdfFont = await document.embedFont(await readFile(fontPath), {
+    // fontkit's subsetter corrupts glyphs of odd byte length, which only Inter contains.
+    subset: !fileName.startsWith('inter/'),
+    features: { ...FONT_FEATURES },
+  });
+  const widthCache = new Map<string, number>();
+  return {
+    pdfFont,
+    codePoints: new Set(pdfFont.getCharacterSet()),
+    measureGrapheme(grapheme) {
+      const width = widthCache.get(grapheme) ?? pdfFont.widthOfTextAtSize(grapheme, 1);
+      widthCache.set(grapheme, width);
+      return width;
+    },
+  };
+}

@@ -1,0 +1,68 @@
+import { hasGlyphs, type EmbeddedFont, type ReportFonts } from './fonts';
+
+type FontList = ReportFonts['regular'];
+
+/** Consecutive characters in one font. */
+export interface TextRun {
+  text: string;
+  font: EmbeddedFont;
+  width: number;
+}
+
+const MISSING_GLYPH = '□';
+const GRAPHEME_SEGMENTER = new Intl.Segmenter('en-GB');
+
+/** Breaks `text` at newlines and spaces, and inside any word that is wider than `maxWidth`. */
+export function breakLines(
+  text: string,
+  fonts: FontList,
+  size: number,
+  maxWidth: number,
+): TextRun[][] {
+  return text.split('\n').flatMap((paragraph) => {
+    const space = splitRuns(' ', fonts, size);
+    const lines: TextRun[][] = [];
+    let line: TextRun[] = [];
+
+    function appendRuns(separator: TextRun[], runs: TextRun[]): void {
+      const extendedLine = line.length > 0 ? [...line, ...separator, ...runs] : runs;
+      const overflows = line.length > 0 && measureRuns(extendedLine) > maxWidth;
+      if (overflows) lines.push(line);
+      line = overflows ? runs : extendedLine;
+    }
+
+    for (const word of paragraph.split(/\s+/)) {
+      const graphemes = splitRuns(word, fonts, size);
+      if (measureRuns(graphemes) <= maxWidth) appendRuns(space, graphemes);
+      else graphemes.forEach((run, index) => appendRuns(index === 0 ? space : [], [run]));
+    }
+    return [...lines, line].map(mergeRuns);
+  });
+}
+
+export function measureRuns(runs: readonly TextRun[]): number {
+  return runs.reduce((sum, run) => sum + run.width, 0);
+}
+
+/** Returns one run for each grapheme, in the first font that can draw it. */
+function splitRuns(text: string, fonts: FontList, size: number): TextRun[] {
+  return Array.from(GRAPHEME_SEGMENTER.segment(text), ({ segment }) => {
+    const font = fonts.find((candidate) => hasGlyphs(candidate, segment));
+    const run = font ? { text: segment, font } : { text: MISSING_GLYPH, font: fonts[0] };
+    return { ...run, width: run.font.measureGrapheme(run.text) * size };
+  });
+}
+
+function mergeRuns(runs: readonly TextRun[]): TextRun[] {
+  const mergedRuns: TextRun[] = [];
+  for (const run of runs) {
+    const previousRun = mergedRuns.at(-1);
+    if (previousRun?.font === run.font) {
+      previousRun.text += run.text;
+      previousRun.width += run.width;
+    } else {
+      mergedRuns.push({ ...run });
+    }
+  }
+  return mergedRuns;
+}

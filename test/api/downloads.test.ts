@@ -1,0 +1,145 @@
+import { FRONT_TO_REAR_MOVES } from '@treadlight/domain/tyres/rotation-patterns';
+import { strFromU8, unzipSync } from 'fflate';
+import { extractImages } from 'unpdf';
+import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+
+import { getSuccessBody } from '@/test/support/api-client';
+import { extractPdfPages } from '@/test/support/pdf-text';
+import { startTestBackend, type TestBackend } from '@/test/support/test-backend';
+import type { TestUser } from '@/test/support/test-user';
+
+const VEHICLE_DIRECTORY = 'vehicles/1-Family-car';
+
+let backend: TestBackend;
+let user: TestUser;
+let vehicleId: string;
+
+beforeAll(async () => {
+  backend = await startTestBackend();
+});
+afterAll(() => backend.stop());
+beforeEach(async () => {
+  backend.analyser.reset();
+  user = await backend.signIn();
+  vehicleId = (await user.createVehicle()).id;
+});
+
+async function downloadExport(client = user) {
+  return unzipSync(getSuccessBody(await client.get('/me/export')));
+}
+
+async function readExportedJson(path) {
+  return JSON.parse(strFromU8((await downloadExport())[path]));
+}
+
+describe('GET /vehicles/:id/report', () => {
+  it('responds with a PDF attachment', async () => {
+    const { headers } = await user.get(`/vehicles/${vehicleId}/report`);
+    expect(Object.fromEntries(headers)).toMatchObject({
+      'content-type': 'application/pdf',
+      'content-disposition': 'attachment; filename="treadlight-car-report.pdf"',
+      'cache-control': 'no-store',
+    });
+  });
+
+  it('leads with the worst result', async () => {
+    backend.analyser.setOutcome('severe_sidewall');
+    await user.completeInspection(vehicleId);
+    const [summaryPage] = await extractPdfPages(
+      (await user.get(`/vehicles/${vehicleId}/report`)).body,
+    );
+    expect(summaryPage).toMatch(/get help before you drive/i);
+  });
+
+  it('rejects an unknown time zone', async () => {
+    const { body } = await user.get(`/vehicles/${vehicleId}/report?timeZone=Nowhere`);
+    expect(body).toMatchObject({ status: 422, fieldErrors: { timeZone: expect.any(String) } });
+  });
+
+  it("responds with 404 for another user's vehicle", async () => {
+    const otherUser = await backend.signIn();
+    expect((await otherUser.get(`/vehicles/${vehicleId}/report`)).status).toBe(404);
+  });
+});
+
+describe('GET /inspections/:id/report', () => {
+  it('embeds the three photos', async () => {
+    const { id } = await user.completeInspection(vehicleId);
+    const pdf = getSuccessBody(await user.get(`/inspections/${id}/report`));
+    expect(await extractImages(new Uint8Array(pdf), 1)).toHaveLength(3);
+  });
+
+  it('responds with 409 for an inspection without a result', async () => {
+    backend.analyser.setOutcome('unusable_tread');
+    const { id } = await user.completeInspection(vehicleId);
+    expect((await user.get(`/inspections/${id}/report`)).status).toBe(409);
+  });
+
+  it("responds with 404 for another user's inspection", async () => {
+    const { id } = await user.completeInspection(vehicleId);
+    const otherUser = await backend.signIn();
+    expect((await otherUser.get(`/inspections/${id}/report`)).status).toBe(404);
+  });
+});
+
+describe('GET /me/export', () => {
+  async function completeDatedInspection() {
+    const inspection = await user.completeInspection(vehicleId, {
+      capturedAt: '2026-03-01T12:00:00Z',
+    });
+    return { inspection, directory: `${VEHICLE_DIRECTORY}/checks/2026-03-01-FL-${inspection.id}` };
+  }
+
+  it('contains the account', async () => {
+    expect(await readExportedJson('account.json')).toMatchObject((await user.get('/me')).body);
+  });
+
+  it('contains an inspection with its findings and markings', async () => {
+    const { inspection, directory } = await completeDatedInspection();
+    expect(await readExportedJson(`${directory}/check.json`)).toMatchObject({
+      ...inspection,
+      photos: expect.any(Array),
+    });
+  });
+
+  it('contains each photo byte for byte', async () => {
+    const { inspection, directory } = await completeDatedInspection();
+    const files = await downloadExport();
+    const storedPhotos = await Promise.all(inspection.photos.map(({ url }) => user.get(url)));
+    const exportedPhotos = ['tread', 'sidewall', 'wheel'].map((step) =>
+      Buffer.from(files[`${directory}/${step}.jpg`]),
+    );
+    expect(exportedPhotos).toEqual(storedPhotos.map(({ body }) => body));
+  });
+
+  it.each([
+    ['changes', 'tyre-changes', { operation: { kind: 'rotation', moves: FRONT_TO_REAR_MOVES } }],
+    ['depthReadings', 'depth-readings', { position: 'FL', depth: '4.5' }],
+    ['checklists', 'checklists', { answers: { spare: 'ok' } }],
+  ])("contains the vehicle's %s", async (recordName, route, body) => {
+    getSuccessBody(await user.post(`/vehicles/${vehicleId}/${route}`, body));
+    const vehicle = await readExportedJson(`${VEHICLE_DIRECTORY}/vehicle.json`);
+    expect(vehicle[recordName]).toHaveLength(1);
+  });
+
+  it('contains every inspection of a history that spans several pages', async () => {
+    await backend.database.query(`
+      insert into inspections (id, user_id, vehicle_id, position, status, error_code, captured_at, deadline_at)
+      select gen_random_uuid(), '${user.id}', '${vehicleId}', 'FL', 'failed', 'timeout', now(), now()
+      from generate_series(1, 45)
+    `);
+    const paths = Object.keys(await downloadExport());
+    expect(paths.filter((path) => path.endsWith('check.json'))).toHaveLength(45);
+  });
+
+  it('keeps path separators in a nickname out of the paths', async () => {
+    await user.patch(`/vehicles/${vehicleId}`, { nickname: '../Škoda\\ 2:' });
+    expect(Object.keys(await downloadExport())).toContain('vehicles/1-Škoda-2/vehicle.json');
+  });
+
+  it("contains none of another user's records", async () => {
+    await user.completeInspection(vehicleId);
+    const files = await downloadExport(await backend.signIn());
+    expect(Object.keys(files)).toEqual(['README.txt', 'account.json']);
+  });
+});
