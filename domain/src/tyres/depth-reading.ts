@@ -15,8 +15,8 @@ import { recordTimeSchema } from './record-time';
 const DEPTH_TEXT_MAX_LENGTH = 40;
 const SYNTAX_MESSAGE = 'Enter the depth as a number, such as 4.5 or 6/32.';
 const RANGE_MESSAGES: Record<DepthUnit, string> = {
-  mm: `Enter a depth from 0 to ${MAX_DEPTH_MM} mm. A new tyre has about 8 mm.`,
-  '32nds': 'Enter a depth from 0 to 25/32 in. A new tyre has about 10/32 in.',
+  mm: `Enter a depth from 0 to ${MAX_DEPTH_MM} mm.`,
+  '32nds': 'Enter a depth from 0 to 25/32 in.',
 };
 
 export const depthReadingSchema = z.object({

@@ -52,12 +52,14 @@ export function useVehicleTyres(vehicleId: string): QueryState<VehicleTyres> {
 
 /** Lists the inspections of `tyre` at every position, newest first. */
 export function useTyreInspections(vehicleId: string, tyre: Tyre): InspectionListState {
+  const isVehicleQueued = useQueueItem(vehicleId) !== undefined;
   const query = useInfiniteQuery({
     queryKey: getTyreInspectionListKey(vehicleId, tyre.id),
     queryFn: ({ pageParam }: { pageParam: string | null }) =>
       fetchTyreInspectionPage(vehicleId, tyre.id, pageParam),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
+    enabled: !isVehicleQueued,
   });
   // The vehicle's list adds queued inspections, and serves offline if this list was never fetched.
   const vehicleInspections = useInspections({ vehicleId }).data;

@@ -17,8 +17,9 @@ export function LabelledField({ label, errorMessage, children }: LabelledFieldPr
       <AppText aria-hidden variant="label">
         {label}
       </AppText>
-      {children}
+      {/* Above the control, where neither the keyboard nor the footer can cover it. */}
       <FieldError message={errorMessage} />
+      {children}
     </View>
   );
 }

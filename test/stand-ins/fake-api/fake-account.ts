@@ -9,6 +9,7 @@ import {
   type Plan,
 } from '@treadlight/domain/plan';
 import type { Position } from '@treadlight/domain/position';
+import type { TyreRecords } from '@treadlight/domain/tyres/build-vehicle-tyres';
 import type { Vehicle } from '@treadlight/domain/vehicle';
 
 import { createNotFoundError, ProblemError } from '../../../lib/problem-error';
@@ -27,6 +28,7 @@ export class FakeAccount {
   /** Oldest first. */
   vehicles: VehicleRecord[] = [];
   inspections: Inspection[] = [];
+  tyreRecordsByVehicleId = new Map<string, TyreRecords>();
   photoFilesById = new Map<string, ArrayBuffer>();
   deletedIds = new Set<string>();
 

@@ -8,6 +8,7 @@ import { finishAnalysis } from './fake-analysis';
 import { photoRoutes } from './fake-photos';
 import { FakeSessions } from './fake-sessions';
 import { inspectionRoutes } from './inspection-routes';
+import { tyreRoutes } from './tyre-routes';
 import { vehicleRoutes } from './vehicle-routes';
 
 export type FakeApi = ReturnType<typeof createFakeApi>;
@@ -40,6 +41,7 @@ export function createFakeApi() {
     })
     .route('/me', createAccountRoutes(sessions))
     .route('/vehicles', vehicleRoutes)
+    .route('/vehicles', tyreRoutes)
     .route('/inspections', inspectionRoutes)
     .route('/photos', photoRoutes)
     .onError((error) => {

@@ -2,10 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { canAddVehicle } from '@treadlight/domain/plan';
 import { POSITIONS } from '@treadlight/domain/position';
-import {
-  buildVehicleTyres,
-  EMPTY_TYRE_RECORDS,
-} from '@treadlight/domain/tyres/build-vehicle-tyres';
 import { findFittedTyre } from '@treadlight/domain/tyres/tyre';
 import {
   vehicleCreationSchema,
@@ -18,6 +14,7 @@ import { Hono } from 'hono';
 import { validateInput } from '../../../lib/http/validate-input';
 import { ProblemError } from '../../../lib/problem-error';
 import type { FakeAccount, SignedInEnvironment } from './fake-account';
+import { buildFakeVehicleTyres } from './tyre-routes';
 
 const EMPTY_FIELDS = { make: null, model: null, year: null, registration: null };
 
@@ -67,11 +64,7 @@ export const vehicleRoutes = new Hono<SignedInEnvironment>()
   });
 
 function serialiseVehicle(account: FakeAccount, vehicleId: string): Vehicle {
-  const vehicleTyres = buildVehicleTyres(
-    vehicleId,
-    EMPTY_TYRE_RECORDS,
-    account.listInspections({ vehicleId }),
-  );
+  const vehicleTyres = buildFakeVehicleTyres(account, vehicleId);
   const tyreEntries = POSITIONS.map((position) => [
     position,
     findFittedTyre(vehicleTyres.tyres, position),

@@ -60,6 +60,11 @@ export function summariseVehicle(input: SummaryInput, now: Date): VehicleSummary
   };
 }
 
+/** Returns the most serious item that has a next step. */
+export function findActionItem(items: readonly SummaryItem[]): SummaryItem | undefined {
+  return items.find((item) => item.nextStep !== null);
+}
+
 function listItems({ vehicle, vehicleTyres }: SummaryInput, now: Date): SummaryItem[] {
   const contents: SummaryItemContent[] = [
     ...listAxleItems(vehicleTyres.tyres),
@@ -86,12 +91,12 @@ function getSummaryStatus(items: readonly SummaryItem[], checkedCount: number): 
   const worstLevel = items.at(0)?.level;
   if (worstLevel === 'urgent' || worstLevel === 'caution') return worstLevel;
   if (checkedCount === 0) return 'unchecked';
-  const needsAction = items.some((item) => item.nextStep !== null);
+  const needsAction = findActionItem(items) !== undefined;
   return needsAction || checkedCount < POSITIONS.length ? 'incomplete' : 'clear';
 }
 
 function getNextStep(items: readonly SummaryItem[], { vehicle, plan }: SummaryInput): string {
-  const actionItem = items.find((item) => item.nextStep !== null);
+  const actionItem = findActionItem(items);
   if (actionItem) return `${actionItem.subject}: ${actionItem.nextStep}`;
 
   const uncheckedPositions = POSITIONS.filter(

@@ -6,11 +6,17 @@ import Svg, { Path } from 'react-native-svg';
 import { colors } from '../../theme';
 import { RatingDot } from '../vehicle/RatingDot';
 import type { PositionRatings } from '../vehicle/use-position-ratings';
+import { findUrgentAlert, type TyreAlert } from '../vehicle-summary/use-tyre-alerts';
 
 const BODY_PATH = 'M36 1C49 1 56 5 56 18V80C56 91 50 95 36 95S16 91 16 80V18C16 5 23 1 36 1Z';
 const WINDOWS_PATH = 'M21 31Q36 23 51 31L48 42Q36 39 24 42ZM25 73Q36 76 47 73L48 82Q36 87 24 82Z';
 
-export function PositionDotMap({ ratings }: { ratings: PositionRatings }) {
+interface PositionDotMapProps {
+  ratings: PositionRatings;
+  alerts: readonly TyreAlert[];
+}
+
+export function PositionDotMap({ ratings, alerts }: PositionDotMapProps) {
   const description = POSITIONS.map((position) => {
     const rating = ratings[position];
     return `${POSITION_LABELS[position]}: ${rating ? RATING_LABELS[rating] : 'not checked'}`;
@@ -24,7 +30,11 @@ export function PositionDotMap({ ratings }: { ratings: PositionRatings }) {
       </Svg>
       <View style={[StyleSheet.absoluteFill, styles.dots]}>
         {POSITIONS.map((position) => (
-          <RatingDot key={position} rating={ratings[position]} />
+          <RatingDot
+            key={position}
+            rating={ratings[position]}
+            hasUrgentAlert={findUrgentAlert(alerts, position) !== undefined}
+          />
         ))}
       </View>
     </View>

@@ -17,7 +17,7 @@ import { useIsInspectionDue } from '../reminders/use-is-inspection-due';
 import { getUploadStatus } from '../uploads/upload-status';
 import { usePositionRatings, type PositionRatings } from '../vehicle/use-position-ratings';
 import { formatVehicleModel, getLastInspectedAt } from '../vehicle/vehicle-status';
-import { useAlertChips } from '../vehicle-summary/use-alert-chips';
+import { listAlertChips, useTyreAlerts } from '../vehicle-summary/use-tyre-alerts';
 import { PositionDotMap } from './PositionDotMap';
 
 const RATINGS_BY_URGENCY: Rating[] = ['seek_professional', 'monitor', 'inconclusive', 'good'];
@@ -25,12 +25,13 @@ const TONES_BY_URGENCY: ChipProps['tone'][] = ['danger', 'warning', 'brand', 'ne
 
 export function VehicleCard({ vehicle }: { vehicle: Vehicle }) {
   const ratings = usePositionRatings(vehicle);
+  const alerts = useTyreAlerts(vehicle);
   const uploadState = useUploadState(vehicle.id);
   const isDue = useIsInspectionDue(vehicle);
   const lastInspectedAt = getLastInspectedAt(vehicle);
   const modelText = formatVehicleModel(vehicle);
 
-  const chips = [...listRatingChips(ratings), ...useAlertChips(vehicle)].sort(compareUrgency);
+  const chips = [...listRatingChips(ratings), ...listAlertChips(alerts)].sort(compareUrgency);
   if (isDue) chips.push({ label: 'Check due', tone: 'brand', icon: 'bell' });
   if (uploadState) chips.push(getUploadStatus(uploadState));
   if (vehicle.isReadOnly) chips.push({ label: 'Read-only', icon: 'lock' });
@@ -45,7 +46,7 @@ export function VehicleCard({ vehicle }: { vehicle: Vehicle }) {
           <AppText variant="cardTitle">{vehicle.nickname}</AppText>
           {modelText !== '' && <AppText variant="muted">{modelText}</AppText>}
         </View>
-        <PositionDotMap ratings={ratings} />
+        <PositionDotMap ratings={ratings} alerts={alerts} />
       </View>
       {chips.length > 0 && (
         <View style={styles.chips}>

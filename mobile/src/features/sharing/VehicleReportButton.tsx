@@ -1,6 +1,7 @@
 import { formatUtcDate } from '@treadlight/domain/utc-date';
 import type { Vehicle } from '@treadlight/domain/vehicle';
 
+import { useQueuedManualRecords } from '../../data/tyres';
 import { useNow } from '../../services/clock';
 import { AppText } from '../../ui/AppText';
 import { ShareButton } from './ShareButton';
@@ -8,6 +9,7 @@ import { ShareButton } from './ShareButton';
 /** Renders nothing until the vehicle has a result. */
 export function VehicleReportButton({ vehicle }: { vehicle: Vehicle }) {
   const now = useNow();
+  const hasUnsentRecord = useQueuedManualRecords(vehicle.id).some(({ rejection }) => !rejection);
   const statuses = Object.values(vehicle.positions);
   if (!statuses.some(({ latestInspection }) => latestInspection)) return null;
 
@@ -15,6 +17,7 @@ export function VehicleReportButton({ vehicle }: { vehicle: Vehicle }) {
   const hasPendingInspection = statuses.some(
     ({ unfinishedInspection }) => unfinishedInspection && unfinishedInspection.status !== 'failed',
   );
+  const isIncomplete = hasPendingInspection || hasUnsentRecord;
   const download = {
     url: `/vehicles/${vehicle.id}/report`,
     fileName: `treadlight-car-report-${formatUtcDate(now)}.pdf`,
@@ -26,9 +29,9 @@ export function VehicleReportButton({ vehicle }: { vehicle: Vehicle }) {
         label="Share car report"
         icon="share"
         download={download}
-        isDisabled={hasPendingInspection}
+        isDisabled={isIncomplete}
       />
-      {hasPendingInspection && (
+      {isIncomplete && (
         <AppText variant="label">The report will be ready once every check has finished.</AppText>
       )}
     </>

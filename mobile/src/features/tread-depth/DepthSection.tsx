@@ -37,7 +37,7 @@ export function DepthSection({
   const level = getDepthLevel(depthMm);
   const tone = getDepthTone(depthMm);
   const loss = computeTreadLoss(readings);
-  const conversion = unit === 'mm' ? 'Measured' : formatDepth({ depthMm, unit: 'mm' });
+  const conversion = unit === 'mm' ? '' : ` · ${formatDepth({ depthMm, unit: 'mm' })}`;
 
   return (
     <TitledSection title="Tread depth">
@@ -57,7 +57,7 @@ export function DepthSection({
             >
               {formatDepth(latestReading)}
             </AppText>
-            <AppText variant="label">{`${conversion} on ${formatDate(measuredAt)}`}</AppText>
+            <AppText variant="label">{formatDate(measuredAt) + conversion}</AppText>
           </View>
           {loss && (
             <View accessible>

@@ -37,7 +37,8 @@ export function ChangeFormLayout({
   children,
 }: ChangeFormLayoutProps) {
   const { handleSubmit } = useFormContext<TyreOperation & ChangeTiming>();
-  const { closeForm, discardDialog } = useFormExit(useFormState().isDirty);
+  const { isDirty, errors } = useFormState();
+  const { closeForm, discardDialog } = useFormExit(isDirty);
   const inspections = useInspections({ vehicleId: vehicle.id }).data ?? [];
   const recordChange = useRecordTyreChange(vehicle.id);
   const isOnline = useIsOnline();
@@ -56,11 +57,17 @@ export function ChangeFormLayout({
     );
   });
 
+  // The invalid field can be scrolled out of view when Save is pressed.
+  const hasErrors = Object.keys(errors).length > 0;
+  const footer = (
+    <>
+      <FieldError message={hasErrors ? 'Not saved yet. Correct the entry above.' : undefined} />
+      <SaveFooter mutation={recordChange} onSave={submitForm} />
+    </>
+  );
+
   return (
-    <Screen
-      topBar={<TopBar />}
-      footer={!isRestricted && <SaveFooter mutation={recordChange} onSave={submitForm} />}
-    >
+    <Screen topBar={<TopBar />} footer={!isRestricted && footer}>
       <ScreenTitle
         overline={vehicle.nickname}
         title={CHANGE_KIND_DETAILS[kind].label}

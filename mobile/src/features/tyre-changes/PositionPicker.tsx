@@ -37,7 +37,11 @@ export function PositionPicker({ positions, onChange, errorMessage }: PositionPi
         role="checkbox"
         aria-checked={isChecked}
         onPress={() => onChange(toggledPositions)}
-        style={({ pressed }) => [styles.checkbox, pressed && styles.pressed]}
+        style={({ pressed }) => [
+          styles.checkbox,
+          position.endsWith('L') ? styles.leftCheckbox : styles.rightCheckbox,
+          pressed && styles.pressed,
+        ]}
       >
         <Icon
           name={isChecked ? 'check-square' : 'square'}
@@ -92,9 +96,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: spacing.xl,
     borderRadius: radii.md,
   },
+  leftCheckbox: { paddingRight: spacing.xl },
+  rightCheckbox: { paddingLeft: spacing.xl },
   pressed: { backgroundColor: colors.card },
   label: { textAlign: 'center' },
 });

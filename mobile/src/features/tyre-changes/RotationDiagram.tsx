@@ -2,7 +2,7 @@ import { POSITIONS, type Position } from '@treadlight/domain/position';
 import type { RotationMoves } from '@treadlight/domain/tyres/tyre-change';
 import Svg, { Path, Rect } from 'react-native-svg';
 
-import { colors } from '../../theme';
+import { colors, tones } from '../../theme';
 
 const TYRE_CENTERS: Record<Position, { x: number; y: number }> = {
   FL: { x: 10, y: 14 },
@@ -10,6 +10,7 @@ const TYRE_CENTERS: Record<Position, { x: number; y: number }> = {
   RL: { x: 10, y: 76 },
   RR: { x: 62, y: 76 },
 };
+const WINDSCREEN_PATH = 'M21 29Q36 21 51 29L48 39Q36 36 24 39Z';
 const TYRE_SIZE = { width: 11, height: 22 };
 /** The distance from a tyre's centre to the end of an arrow. */
 const ARROW_CLEARANCE = 15;
@@ -24,13 +25,8 @@ export function RotationDiagram({
 }) {
   return (
     <Svg aria-hidden width={72} height={90} viewBox="0 0 72 90">
-      <Path
-        d="M24 12Q36 0 48 12"
-        fill="none"
-        stroke={colors.borderStrong}
-        strokeWidth={2}
-        strokeLinecap="round"
-      />
+      <Rect x={17} y={0} width={38} height={90} rx={14} fill={tones.neutral.fill} />
+      <Path d={WINDSCREEN_PATH} fill={tones.neutral.fill} />
       {POSITIONS.map((position) => (
         <Rect
           key={position}

@@ -1,4 +1,5 @@
 import { POSITIONS, type Position } from '@treadlight/domain/position';
+import type { Tyre } from '@treadlight/domain/tyres/tyre';
 import Svg, { Rect } from 'react-native-svg';
 
 import { colors } from '../../theme';
@@ -10,8 +11,10 @@ const TYRE_ORIGINS: Record<Position, { x: number; y: number }> = {
   RR: { x: 29, y: 35 },
 };
 
-/** A small car from above with `position` highlighted; null highlights nothing. */
-export function PositionGlyph({ position }: { position: Position | null }) {
+/** A small car from above that highlights where `tyre` is fitted, or was last fitted. */
+export function PositionGlyph({ tyre }: { tyre: Tyre }) {
+  const lastPosition = tyre.fitments.at(-1)?.position;
+  const highlightColor = tyre.position ? colors.brand : colors.text;
   return (
     <Svg aria-hidden width={36} height={56} viewBox="0 0 36 56">
       <Rect
@@ -25,14 +28,14 @@ export function PositionGlyph({ position }: { position: Position | null }) {
       />
       <Rect x={10} y={16} width={16} height={7} rx={2.5} fill={colors.surface} />
       <Rect x={11} y={43} width={14} height={5} rx={2} fill={colors.surface} />
-      {POSITIONS.map((corner) => (
+      {POSITIONS.map((position) => (
         <Rect
-          key={corner}
-          {...TYRE_ORIGINS[corner]}
+          key={position}
+          {...TYRE_ORIGINS[position]}
           width={7}
           height={14}
           rx={2.5}
-          fill={corner === position ? colors.brand : colors.borderStrong}
+          fill={position === lastPosition ? highlightColor : colors.borderStrong}
         />
       ))}
     </Svg>

@@ -18,7 +18,7 @@ export function TyreRow({ vehicleId, tyre }: { vehicleId: string; tyre: Tyre }) 
       onPress={() => openTyre(vehicleId, tyre.id)}
       style={[styles.row, tyre.position === null && styles.removed]}
     >
-      <PositionGlyph position={tyre.position} />
+      <PositionGlyph tyre={tyre} />
       <View style={styles.content}>
         <View>
           <AppText variant="strong">{formatTyreLocation(tyre)}</AppText>

@@ -1,4 +1,5 @@
 import { POSITIONS } from '@treadlight/domain/position';
+import { findActionItem } from '@treadlight/domain/tyres/summary/summarise-vehicle';
 import type { Vehicle } from '@treadlight/domain/vehicle';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,6 +26,7 @@ export function SummaryCard({ vehicle }: { vehicle: Vehicle }) {
   }
   if (!summary || summary.status === 'unchecked') return null;
 
+  const actionItem = findActionItem(summary.items);
   const { tone, icon } = SUMMARY_APPEARANCES[summary.status];
   const { fill, border, text } = tones[tone];
   return (
@@ -39,7 +41,14 @@ export function SummaryCard({ vehicle }: { vehicle: Vehicle }) {
           {summary.headline}
         </AppText>
       </View>
-      <AppText>{summary.nextStep}</AppText>
+      {actionItem ? (
+        <View accessible>
+          <AppText variant="strong">{`${actionItem.subject} · ${actionItem.title}`}</AppText>
+          <AppText>{actionItem.nextStep}</AppText>
+        </View>
+      ) : (
+        <AppText>{summary.nextStep}</AppText>
+      )}
       <View style={styles.row}>
         <View aria-hidden style={styles.segments}>
           {POSITIONS.map((position, index) => (

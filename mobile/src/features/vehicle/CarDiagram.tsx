@@ -7,6 +7,7 @@ import { colors, sizes, spacing, type Tone } from '../../theme';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { RATING_APPEARANCES } from '../../ui/status-appearance';
+import { findUrgentAlert, useTyreAlerts, type TyreAlert } from '../vehicle-summary/use-tyre-alerts';
 import { CarDrawing } from './CarDrawing';
 import { PositionButton } from './PositionButton';
 import { usePositionRatings, type PositionRatings } from './use-position-ratings';
@@ -28,6 +29,7 @@ interface CarDiagramProps {
 export function CarDiagram({ vehicle, plan, onPressPosition }: CarDiagramProps) {
   const { width, fontScale } = useWindowDimensions();
   const ratings = usePositionRatings(vehicle);
+  const alerts = useTyreAlerts(vehicle);
   const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
   const carWidth = Math.min(width, sizes.maxContentWidth) - 2 * (spacing.page + LABEL_WIDTH);
   const lockedPositions = POSITIONS.filter((position) => !isPositionUnlocked(plan, position));
@@ -36,13 +38,14 @@ export function CarDiagram({ vehicle, plan, onPressPosition }: CarDiagramProps) 
     <Card role="group" aria-label="Tyre positions" style={styles.card}>
       <View style={styles.grid}>
         <View style={isStacked ? styles.stackedCar : styles.centeredCar}>
-          <CarDrawing tyreTones={getTyreTones(ratings)} dimmedPositions={lockedPositions} />
+          <CarDrawing tyreTones={getTyreTones(ratings, alerts)} dimmedPositions={lockedPositions} />
         </View>
         {POSITIONS.map((position) => (
           <PositionButton
             key={position}
             vehicle={vehicle}
             position={position}
+            urgentAlert={findUrgentAlert(alerts, position)}
             isLocked={lockedPositions.includes(position)}
             labelWidth={isStacked ? '100%' : LABEL_WIDTH - spacing.sm}
             minHeight={isStacked ? 0 : carWidth * WHEELBASE_RATIO}
@@ -57,11 +60,12 @@ export function CarDiagram({ vehicle, plan, onPressPosition }: CarDiagramProps) 
   );
 }
 
-function getTyreTones(ratings: PositionRatings) {
+function getTyreTones(ratings: PositionRatings, alerts: readonly TyreAlert[]) {
   const tyreTones: Partial<Record<Position, Tone>> = {};
   for (const position of POSITIONS) {
     const rating = ratings[position];
-    if (rating) tyreTones[position] = RATING_APPEARANCES[rating].tone;
+    const status = findUrgentAlert(alerts, position) ?? (rating && RATING_APPEARANCES[rating]);
+    if (status) tyreTones[position] = status.tone;
   }
   return tyreTones;
 }

@@ -9,6 +9,7 @@ import { formatDate } from '../../ui/format-date';
 import { Icon } from '../../ui/Icon';
 import { RATING_APPEARANCES } from '../../ui/status-appearance';
 import { useInspectionStatus } from '../result/use-inspection-status';
+import type { TyreAlert } from '../vehicle-summary/use-tyre-alerts';
 import { RatingDot } from './RatingDot';
 import { usePositionRatings } from './use-position-ratings';
 
@@ -18,6 +19,7 @@ const TYPICAL_LABEL_HEIGHT = 64;
 interface PositionButtonProps {
   vehicle: Vehicle;
   position: Position;
+  urgentAlert: TyreAlert | undefined;
   isLocked: boolean;
   labelWidth: DimensionValue;
   minHeight: number;
@@ -28,12 +30,13 @@ interface PositionButtonProps {
 export function PositionButton({
   vehicle,
   position,
+  urgentAlert,
   isLocked,
   labelWidth,
   minHeight,
   onPress,
 }: PositionButtonProps) {
-  const { latestInspection, unfinishedInspection, standingWarning } = vehicle.positions[position];
+  const { latestInspection, unfinishedInspection } = vehicle.positions[position];
   const rating = usePositionRatings(vehicle)[position];
   const unfinishedStatus = useInspectionStatus(unfinishedInspection);
   const isRightSide = position.endsWith('R');
@@ -42,9 +45,7 @@ export function PositionButton({
     { text: POSITION_LABELS[position] },
     rating ? { text: RATING_LABELS[rating], tone: RATING_APPEARANCES[rating].tone } : null,
     latestInspection ? { text: formatDate(latestInspection.capturedAt) } : null,
-    standingWarning
-      ? { text: 'Warning stands', tone: RATING_APPEARANCES.seek_professional.tone }
-      : null,
+    urgentAlert ? { text: urgentAlert.label, tone: urgentAlert.tone } : null,
     !rating && !isLocked ? { text: 'Not checked' } : null,
     unfinishedStatus ? { text: unfinishedStatus.label, tone: unfinishedStatus.tone } : null,
     isLocked ? { text: 'Locked' } : null,
@@ -70,7 +71,7 @@ export function PositionButton({
           {isLocked && !rating ? (
             <Icon name="lock" color={colors.borderStrong} />
           ) : (
-            <RatingDot rating={rating} />
+            <RatingDot rating={rating} hasUrgentAlert={urgentAlert !== undefined} />
           )}
         </View>
         {lines.map(({ text, tone }) => (

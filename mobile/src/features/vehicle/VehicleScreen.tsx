@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { invalidateServerQueries } from '../../data/query-client';
+import { useVehicleTyres } from '../../data/tyres';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { ScreenTitle } from '../../ui/ScreenTitle';
@@ -29,9 +30,13 @@ export function VehicleScreen() {
 
 function VehicleDetail({ vehicle, entitlement }: LoadedVehicle) {
   const [isUpgradeVisible, setIsUpgradeVisible] = useState(false);
+  const tyres = useVehicleTyres(vehicle.id).data?.tyres ?? [];
 
   const openPosition = (position: Position) => {
-    if (isPositionUnlocked(entitlement.plan, position) || hasPositionHistory(vehicle, position)) {
+    if (
+      isPositionUnlocked(entitlement.plan, position) ||
+      hasPositionHistory(vehicle, tyres, position)
+    ) {
       router.push(`/vehicles/${vehicle.id}/positions/${position}`);
     } else {
       setIsUpgradeVisible(true);

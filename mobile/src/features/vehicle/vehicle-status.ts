@@ -1,9 +1,20 @@
 import { POSITIONS, type Position } from '@treadlight/domain/position';
+import type { Tyre } from '@treadlight/domain/tyres/tyre';
 import type { Vehicle } from '@treadlight/domain/vehicle';
 
-export function hasPositionHistory(vehicle: Vehicle, position: Position): boolean {
-  const { latestInspection, unfinishedInspection } = vehicle.positions[position];
-  return latestInspection !== null || unfinishedInspection !== null;
+/** True if an inspected tyre is fitted at `position` or, according to `tyres`, once was. */
+export function hasPositionHistory(
+  vehicle: Vehicle,
+  tyres: readonly Tyre[],
+  position: Position,
+): boolean {
+  const pastTyres = tyres.filter(({ fitments }) =>
+    fitments.some((fitment) => fitment.position === position),
+  );
+  return [vehicle.positions[position], ...pastTyres].some(
+    ({ latestInspection, unfinishedInspection }) =>
+      latestInspection !== null || unfinishedInspection !== null,
+  );
 }
 
 /** Returns the newest `capturedAt` among the positions' completed inspections. */
