@@ -25,7 +25,8 @@ export function createTextSchema(maxLength: number, normaliseText = normaliseSin
   return z
     .string()
     .overwrite(normaliseText)
-    .refine((text) => countCharacters(text) <= maxLength, `Use ${maxLength} characters or fewer.`);
+    .refine((text) => countCharacters(text) <= maxLength, `Use ${maxLength} characters or fewer.`)
+    .meta({ maxLength });
 }
 
 /** Like `createTextSchema`, but accepts null and maps blank text to null. */
