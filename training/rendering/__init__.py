@@ -1,1 +1,1 @@
-"""Procedural path tracer for pictures of wheels and their segmentation masks."""
+"""Procedural renderer for pictures of wheels and their segmentation masks."""

@@ -40,7 +40,7 @@ def sample_body(random: Generator, tyre: Tyre) -> Body:
         curvature=random.uniform(0.05, 0.5),
         arch_radius=tyre.outer_radius + gap,
         arch_centre=(random.uniform(-0.3, 0.3) * gap, arch_y),
-        arch_exponent=2 if random.random() < 0.7 else random.uniform(2, 3.5),
+        arch_flat_half_length=0 if random.random() < 0.7 else random.uniform(0, 0.16),
         flare=random.uniform(0, 0.04),
         cladding_width=random.uniform(0.02, 0.09) if random.random() < 0.3 else 0,
         liner_albedo=sample_log_uniform(random, 0.006, 0.1),
@@ -88,6 +88,7 @@ def sample_lighting(random: Generator) -> Lighting:
         sky_colour=sample_grey(random, 0.9, 1.1, warmth=-0.16 if is_sunny else -0.04),
         skyline_height=random.uniform(0.02, 0.55),
         skyline_colour=sample_grey(random, 0.08, 1.2, warmth=0.08),
+        occlusion_exponent=random.uniform(1, 3),
         foliage_shadow=float(random.random() < 0.15),
     )
 

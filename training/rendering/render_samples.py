@@ -126,7 +126,7 @@ def render_picture(renderer: Renderer, scene: Scene, pass_count: int) -> Image.I
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("output_directory", type=Path)
-    parser.add_argument("--pass-count", type=int, default=96)
+    parser.add_argument("--pass-count", type=int, default=6)
     arguments = parser.parse_args()
 
     renderer = Renderer(SAMPLE_WIDTH, SAMPLE_HEIGHT)

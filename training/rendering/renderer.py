@@ -1,4 +1,4 @@
-"""Runs the path tracer on OpenGL 4.3 through EGL: on a GPU, or on the CPU with Mesa's llvmpipe."""
+"""Runs the ray marcher on OpenGL 4.3 through EGL: on a GPU, or on the CPU with Mesa's llvmpipe."""
 
 import math
 from dataclasses import asdict, dataclass
@@ -11,7 +11,7 @@ from training.rendering.scene import FloatImage, Scene
 from training.rendering.tread_map import TREAD_SHOULDER_MARGIN, TREAD_TILE_COUNT
 
 SHADER_DIRECTORY = Path(__file__).parent / "shaders"
-SHADER_NAMES = ("uniforms", "math", "geometry", "materials", "path-tracer")
+SHADER_NAMES = ("uniforms", "math", "geometry", "materials", "lighting", "main")
 UNIFORM_STRUCT_NAMES = ("tyre", "rim", "body", "ground", "lighting", "camera")
 WORK_GROUP_SIZE = 8
 

@@ -75,8 +75,8 @@ class Body:
     curvature: float = 0.3
     arch_radius: float = 0.365
     arch_centre: Vector2 = (0.0, 0.01)
-    # Superellipse exponent: 2 is a round arch, larger values are squarer.
-    arch_exponent: float = 2.0
+    # Zero is a round arch; larger values are squarer.
+    arch_flat_half_length: float = 0.0
     flare: float = 0.02
     cladding_width: float = 0.0
     liner_albedo: float = 0.025
@@ -112,6 +112,8 @@ class Lighting:
     skyline_height: float = 0.25
     skyline_colour: Vector3 = (0.3, 0.31, 0.27)
     foliage_shadow: float = 0.0
+    # Larger values deepen the shade in creases and under the car.
+    occlusion_exponent: float = 1.3
 
 
 @dataclass(frozen=True)

@@ -1,5 +1,12 @@
 const int SKY = 0, GROUND = 1, VERGE = 2, BODY = 3, TYRE = 4, RIM = 5, DISC = 6, CALLIPER = 7;
 
+const int MAX_STEP_COUNT = 72;
+
+// Evaluated once for each pixel instead of at every marching step.
+mat2 steeringRotation = createRotation(steering_angle);
+mat2 rimRotation = createRotation(rim.rotation);
+vec2 calliperDirection = vec2(sin(rim.calliper_angle), cos(rim.calliper_angle));
+
 struct Nearest {
   float distance;
   int part;
@@ -23,7 +30,7 @@ float getShoulderBoundaryRadius() {
 }
 
 vec3 convertToWheelSpace(vec3 point) {
-  point.xz = rotatePoint(point.xz, steering_angle);
+  point.xz = steeringRotation * point.xz;
   return point;
 }
 
@@ -89,7 +96,7 @@ float measureTyre(vec3 point) {
 }
 
 vec4 sampleRimMap(vec3 point) {
-  return textureLod(rim_map, 0.5 + 0.5 * rotatePoint(point.xy, rim.rotation) / tyre.rim_radius, 0.0);
+  return textureLod(rim_map, 0.5 + 0.5 * (rimRotation * point.xy) / tyre.rim_radius, 0.0);
 }
 
 float measureRim(vec3 point) {
@@ -109,7 +116,6 @@ Nearest measureBrake(Nearest nearest, vec3 point) {
   float radius = length(point.xy);
   float z = point.z - getRimLipZ() + 0.095;
   float disc = min(max(radius - rim.disc_radius, abs(z) - 0.012), max(radius - 0.075, abs(z) - 0.03));
-  vec2 calliperDirection = vec2(sin(rim.calliper_angle), cos(rim.calliper_angle));
   float calliperOutline = max(abs(radius - rim.disc_radius + 0.016) - 0.034, distance(point.xy, calliperDirection * rim.disc_radius) - 0.085);
   nearest = selectNearest(nearest, disc, DISC);
   return selectNearest(nearest, intersectRounded(calliperOutline, abs(z) - 0.04, 0.012), CALLIPER);
@@ -119,8 +125,7 @@ Nearest measureBrake(Nearest nearest, vec3 point) {
 float measureArch(vec3 point) {
   vec2 offset = point.xy - body.arch_centre;
   offset.y = max(offset.y, -0.35 * offset.y);
-  vec2 powers = pow(abs(offset) + 1e-5, vec2(body.arch_exponent));
-  return pow(powers.x + powers.y, 1.0 / body.arch_exponent) - body.arch_radius;
+  return length(max(abs(offset) - body.arch_flat_half_length, 0.0)) + body.arch_flat_half_length - body.arch_radius;
 }
 
 float computePanelZ(vec3 point, float archDistance) {
@@ -146,9 +151,8 @@ float measureBody(vec3 point) {
 float measureVerge(vec3 point) {
   float top = point.y - getGroundY() - ground.verge_height;
   float verge = intersectRounded(top, ground.verge_z - point.z, 0.012);
-  if (verge > 0.01) return verge;
-  vec2 waves = sin(point.xz * 230.0 + 4.0 * sin(point.zx * 67.0));
-  return verge + 0.25 * ground.verge_relief * (1.0 + waves.x * waves.y);
+  vec2 waves = abs(fract(point.xz * 37.0 + 3.0 * abs(fract(point.zx * 10.7 + point.xz * 4.3) - 0.5)) - 0.5);
+  return verge + 0.5 * ground.verge_relief * (waves.x + waves.y);
 }
 
 // The ground plane is absent here because traceRay intersects it analytically.
@@ -171,15 +175,15 @@ vec3 computeNormal(vec3 point) {
   return normalize(gradient + vec3(0.0, 1e-12, 0.0));
 }
 
-Nearest traceRay(vec3 origin, vec3 direction, int maxStepCount, float tolerance) {
+Nearest traceRay(vec3 origin, vec3 direction, float angularTolerance) {
   bool isDownward = direction.y < -1e-4;
   float groundDistance = isDownward ? (getGroundY() - origin.y) / direction.y : 1e4;
   float limit = min(groundDistance, length(origin) + 2.5);
   Nearest hit = Nearest(0.0, SKY);
-  for (int stepIndex = 0; stepIndex < maxStepCount && hit.distance < limit; stepIndex++) {
+  for (int stepIndex = 0; stepIndex < MAX_STEP_COUNT && hit.distance < limit; stepIndex++) {
     Nearest nearest = measureScene(origin + direction * hit.distance);
     hit = Nearest(hit.distance + nearest.distance, nearest.part);
-    if (nearest.distance < tolerance) break;
+    if (nearest.distance < angularTolerance * hit.distance) break;
   }
   return hit.distance < limit ? hit : Nearest(groundDistance, isDownward ? GROUND : SKY);
 }

@@ -1,8 +1,11 @@
 const float PI = 3.14159265;
 
+mat2 createRotation(float angle) {
+  return mat2(cos(angle), sin(angle), -sin(angle), cos(angle));
+}
+
 vec2 rotatePoint(vec2 point, float angle) {
-  float cosine = cos(angle), sine = sin(angle);
-  return vec2(cosine * point.x - sine * point.y, sine * point.x + cosine * point.y);
+  return createRotation(angle) * point;
 }
 
 // 1 at or below `start`, 0 at or above `end`.

@@ -16,7 +16,7 @@ struct Rim {
 struct Body {
   bool is_present;
   vec3 colour;
-  float roughness, panel_z, curvature, arch_radius, arch_exponent, flare;
+  float roughness, panel_z, curvature, arch_radius, arch_flat_half_length, flare;
   float cladding_width, liner_albedo, mud_flap_side;
   vec2 arch_centre, sill_y, extent_x;
 };
@@ -30,7 +30,7 @@ struct Ground {
 
 struct Lighting {
   vec3 sun_direction, sun_colour, sky_colour, skyline_colour;
-  float sun_spread, skyline_height, foliage_shadow;
+  float sun_spread, skyline_height, foliage_shadow, occlusion_exponent;
 };
 
 struct Camera {
