@@ -69,6 +69,7 @@ export function RootNavigator() {
         </Stack.Protected>
         <Stack.Protected guard={isSignedIn && !needsDisclaimer}>
           <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="+not-found" />
           <Stack.Screen name="vehicles/new" />
           <Stack.Screen name="vehicles/[vehicleId]/index" />
           <Stack.Screen name="vehicles/[vehicleId]/edit" />

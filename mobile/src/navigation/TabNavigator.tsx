@@ -46,6 +46,8 @@ export function TabNavigator() {
           name={routeName}
           options={{
             title,
+            // Mounting History at launch caches its first page and thumbnails for offline use.
+            lazy: routeName !== 'history',
             tabBarIcon: ({ color }) => <TabIcon icon={icon} color={color} />,
           }}
         />

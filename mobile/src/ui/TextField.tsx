@@ -1,8 +1,9 @@
-import { useEffect, useState, type Ref } from 'react';
-import { AccessibilityInfo, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useState, type Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { colors, fonts, radii, sizes, spacing, tones } from '../theme';
+import { colors, fonts, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
+import { LabelledField } from './LabelledField';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -22,21 +23,8 @@ export function TextField({
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
 
-  useEffect(() => {
-    if (errorMessage) AccessibilityInfo.announceForAccessibility(errorMessage);
-  }, [errorMessage]);
-
   return (
-    <View style={styles.field}>
-      <AppText aria-hidden variant="label">
-        {label}
-      </AppText>
-      {/* Above the input, where neither the keyboard nor the footer can cover it. */}
-      {errorMessage !== undefined && (
-        <AppText role="alert" variant="label" color={tones.danger.text}>
-          {errorMessage}
-        </AppText>
-      )}
+    <LabelledField label={label} errorMessage={errorMessage}>
       <TextInput
         aria-label={label}
         accessibilityHint={errorMessage ?? hint}
@@ -62,12 +50,11 @@ export function TextField({
       />
 
       {hint !== undefined && <AppText variant="label">{hint}</AppText>}
-    </View>
+    </LabelledField>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 6 },
   input: {
     minHeight: sizes.control,
     paddingHorizontal: 14,

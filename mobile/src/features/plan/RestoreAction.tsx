@@ -1,11 +1,19 @@
 import { useRestorePremium } from '../../data/billing';
+import { showToast } from '../../services/toast';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { ErrorNotice } from '../../ui/ErrorNotice';
-import { Notice } from '../../ui/Notice';
+
+const OUTCOME_MESSAGES = {
+  restored: 'Premium has been restored',
+  not_found: 'No active subscription to restore',
+};
 
 export function RestoreAction() {
   const restore = useRestorePremium();
+  const restorePremium = () =>
+    restore.mutate(undefined, { onSuccess: (outcome) => showToast(OUTCOME_MESSAGES[outcome]) });
+
   return (
     <>
       <AppText variant="label">
@@ -13,18 +21,12 @@ export function RestoreAction() {
         deleted: extra vehicles and rear tyres become read-only.
       </AppText>
       <ErrorNotice error={restore.error} />
-      {restore.data === 'restored' && (
-        <Notice tone="success" message="Premium has been restored." />
-      )}
-      {restore.data === 'not_found' && (
-        <Notice message="We found no active subscription to restore." />
-      )}
       <Button
         label="Restore purchase"
         icon="rotate-ccw"
         variant="outline"
         isLoading={restore.isPending}
-        onPress={restore.mutate}
+        onPress={restorePremium}
       />
     </>
   );
