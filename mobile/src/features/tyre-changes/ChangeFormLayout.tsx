@@ -8,6 +8,7 @@ import { useInspections } from '../../data/inspections';
 import { useRecordTyreChange } from '../../data/tyre-mutations';
 import { useUploadState } from '../../data/uploads';
 import { useIsOnline } from '../../services/connectivity';
+import { FieldError } from '../../ui/FieldError';
 import { Notice } from '../../ui/Notice';
 import { SaveFooter } from '../../ui/SaveFooter';
 import { Screen } from '../../ui/Screen';
