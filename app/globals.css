@@ -53,6 +53,7 @@ h2,
 }
 
 h1 {
+  text-wrap: balance;
   font-size: clamp(2.75rem, 9vw, 4rem);
 }
 

@@ -1,5 +1,6 @@
 import { createAnalyser } from '@/analysis/analyser';
 import { startWorker } from '@/lib/jobs/worker';
+import { OperatorError } from '@/lib/process/operator-error';
 import { runCommand, waitForShutdownSignal } from '@/lib/process/run-command';
 import { parseWorkerSettings } from '@/lib/settings/settings';
 
@@ -7,6 +8,7 @@ await runCommand(async () => {
   const settings = parseWorkerSettings(process.env);
   const analyser = await createAnalyser({ threadCount: settings.ANALYSIS_THREADS });
   const worker = await startWorker({ analyser, settings });
-  await waitForShutdownSignal();
+  const signal = await Promise.race([waitForShutdownSignal(), worker.queueExit]);
+  if (!signal) throw new OperatorError('The job queue stopped by itself. Restart the worker.');
   await worker.stop();
 });

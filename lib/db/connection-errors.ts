@@ -5,7 +5,7 @@ const CONNECTION_CODE_PATTERN =
   /^(ECONN\w+|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN|08...|53...|57P..)$/;
 // pg sets no code, or no specific code, on these errors.
 const CONNECTION_MESSAGE_PATTERN =
-  /^connect ENOENT|Connection terminated|timeout exceeded when trying to connect|not queryable|not currently accepting connections/;
+  /^connect ENOENT|Connection terminated|timeout exceeded when trying to connect|Query read timeout|not queryable|not currently accepting connections/;
 
 export function isConnectionError(error: unknown): boolean {
   const cause = getRootCause(error);

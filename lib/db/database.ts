@@ -11,6 +11,7 @@ import * as relations from './schema/relations';
 import { tyreMarkings } from './schema/tyre-markings';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 export const DRIZZLE_CONFIG = {
   casing: 'snake_case',
@@ -25,6 +26,7 @@ export function createDatabase(poolConfig: pg.PoolConfig, logger: Logger) {
     application_name: 'treadlight',
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     ...poolConfig,
   });
   // Without both listeners a dropped connection is an uncaught exception.

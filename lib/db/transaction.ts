@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 
+import { isConnectionError } from './connection-errors';
 import { DRIZZLE_CONFIG, type Database, type Transaction } from './database';
 import { restrictedRole } from './schema/ownership';
 
@@ -16,9 +17,14 @@ export async function withOwnerTransaction<Result>(
 ): Promise<Result> {
   const client = await database.$client.connect();
   try {
-    return await drizzle(client, DRIZZLE_CONFIG).transaction(runQueries);
-  } finally {
+    const result = await drizzle(client, DRIZZLE_CONFIG).transaction(runQueries);
     client.release();
+    return result;
+  } catch (error) {
+    // After a query timeout the connection is still open, and possibly inside the transaction.
+    const shouldDestroyClient = isConnectionError(error);
+    client.release(shouldDestroyClient);
+    throw error;
   }
 }
 

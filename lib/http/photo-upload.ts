@@ -1,5 +1,5 @@
 import { buffer } from 'node:stream/consumers';
-import { pipeline } from 'node:stream/promises';
+import { finished } from 'node:stream/promises';
 
 import { Busboy, type BusboyFileStream, type BusboyInstance } from '@fastify/busboy';
 import { PHOTO_STEPS, photoStepSchema, type PhotoStep } from '@treadlight/domain/analysis';
@@ -10,6 +10,7 @@ import { createFieldProblem, ProblemError } from '../problem-error';
 import { consumeRateLimit } from '../rate-limits/rate-limits';
 import { readBodyChunks } from './request-body';
 import type { RequestContext } from './route';
+import { createUploadBudget } from './upload-budget';
 
 const MAX_PHOTO_MEGABYTES = 10;
 const MAX_PHOTO_BYTES = MAX_PHOTO_MEGABYTES * 1024 * 1024;
@@ -19,6 +20,9 @@ const BODY_LIMIT = {
   maxBytes: PHOTO_STEPS.length * MAX_PHOTO_BYTES + MAX_TEXT_BYTES,
   message: `The upload is too large. Each photo can be up to ${MAX_PHOTO_MEGABYTES} MB.`,
 };
+
+const MAX_BUFFERED_BYTES_PER_PROCESS = 256 * 1024 * 1024;
+const withMemoryReservation = createUploadBudget(MAX_BUFFERED_BYTES_PER_PROCESS);
 
 export interface PhotoUpload {
   fields: Record<string, string>;
@@ -30,14 +34,18 @@ export function isMultipartRequest(request: Request): boolean {
 }
 
 /** Parses a multipart body as it arrives, and stops reading at the first invalid part. */
-export async function readPhotoUpload(context: RequestContext & UserContext): Promise<PhotoUpload> {
+export async function withPhotoUpload<Result>(
+  context: RequestContext & UserContext,
+  handleUpload: (upload: PhotoUpload) => Promise<Result>,
+): Promise<Result> {
   await consumeRateLimit(context, 'RATE_LIMIT_UPLOADS_PER_USER', context.userId);
-  try {
-    return await parseParts(createParser(context.request), readBodyChunks(context, BODY_LIMIT));
-  } catch (error) {
-    if (error instanceof ProblemError) throw error;
-    throw createMalformedUploadError();
-  }
+  return withMemoryReservation(async (reserveBytes) => {
+    const body = readBodyChunks(context, { ...BODY_LIMIT, reserveBytes });
+    const upload = await parseParts(context.request, body).catch((error: unknown) => {
+      throw error instanceof ProblemError ? error : createMalformedUploadError();
+    });
+    return handleUpload(upload);
+  });
 }
 
 function createParser(request: Request): BusboyInstance {
@@ -49,10 +57,8 @@ function createParser(request: Request): BusboyInstance {
   });
 }
 
-async function parseParts(
-  parser: BusboyInstance,
-  body: AsyncIterable<Uint8Array>,
-): Promise<PhotoUpload> {
+async function parseParts(request: Request, body: AsyncIterable<Uint8Array>): Promise<PhotoUpload> {
+  const parser = createParser(request);
   const fields = new Map<string, string>();
   const photoReads = new Map<PhotoStep, Promise<UploadedPhoto>>();
 
@@ -70,8 +76,20 @@ async function parseParts(
     photoReads.set(step, photoRead);
   });
 
-  await pipeline(body, parser);
+  await Promise.all([writeBody(parser, body), finished(parser)]);
   return { fields: Object.fromEntries(fields), photos: await Promise.all(photoReads.values()) };
+}
+
+/**
+ * Replaces `pipeline`, which never settles for some malformed bodies that Busboy finishes early.
+ * Backpressure is ignored because every part is buffered anyway.
+ */
+async function writeBody(parser: BusboyInstance, body: AsyncIterable<Uint8Array>): Promise<void> {
+  for await (const chunk of body) {
+    if (parser.destroyed) return;
+    parser.write(chunk);
+  }
+  parser.end();
 }
 
 async function readPhotoPart(step: PhotoStep, stream: BusboyFileStream): Promise<UploadedPhoto> {

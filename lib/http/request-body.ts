@@ -7,6 +7,8 @@ interface BodyLimit {
   maxBytes: number;
   /** The `detail` of the `payload_too_large` problem. */
   message: string;
+  /** Called for each chunk; throws to stop reading. */
+  reserveBytes?: (byteCount: number) => void;
 }
 
 /** Yields the request body, and throws as soon as it exceeds `limit`, stalls or is cut off. */
@@ -25,6 +27,7 @@ export async function* readBodyChunks(
     if (!chunk) return;
     byteCount += chunk.byteLength;
     assertWithinLimit(byteCount, limit);
+    limit.reserveBytes?.(chunk.byteLength);
     yield chunk;
   }
 }

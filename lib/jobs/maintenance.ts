@@ -22,6 +22,7 @@ interface MaintenanceTask {
 // These are not queue jobs, so that a backlog of analyses cannot delay them.
 const MAINTENANCE_TASKS: MaintenanceTask[] = [
   { run: unlockAbandonedJobs, intervalMs: 2_000 },
+  { run: resetRetryBackoff, intervalMs: 2_000 },
   { run: timeOutInspections, intervalMs: 5_000 },
   { run: sweepPhotos, intervalMs: 2_000 },
   { run: deleteExpiredRows, intervalMs: 600_000 },
@@ -58,6 +59,19 @@ async function unlockAbandonedJobs({ database }: StorageContext): Promise<void> 
       select distinct locked_by from graphile_worker.jobs
       where locked_at < ${addToDatabaseTime(-JOB_LOCK_TIMEOUT_MS)}
     ))
+  `);
+}
+
+/**
+ * The queue waits e^attempts seconds after a failure, which would outlast a short outage and then
+ * the deadline. The deadline already limits the number of retries.
+ */
+async function resetRetryBackoff({ database }: StorageContext): Promise<void> {
+  await database.execute(sql`
+    select graphile_worker.reschedule_jobs(
+      array(select id from graphile_worker.jobs where locked_at is null and attempts > 0),
+      attempts => 0
+    )
   `);
 }
 

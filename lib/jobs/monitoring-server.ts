@@ -2,7 +2,7 @@ import type { StorageContext } from '../context';
 import { checkHealth } from '../health';
 import { createProblemResponse } from '../http/problem-response';
 import { createNotFoundError } from '../problem-error';
-import { startHttpServer, type RunningServer } from '../server/http-server';
+import { sendResponse, startHttpServer, type RunningServer } from '../server/http-server';
 import { formatPrometheusText, loadQueueMetrics } from './queue-metrics';
 
 /** Serves the worker's `/health` and `/metrics`, without authentication, for a private network. */
@@ -16,8 +16,7 @@ export function startMonitoringServer(
       const response = await routeRequest(context, request.url).catch((error: unknown) =>
         createProblemResponse(error, context.logger),
       );
-      serverResponse.writeHead(response.status, Object.fromEntries(response.headers));
-      serverResponse.end(await response.text());
+      await sendResponse(serverResponse, response);
     },
     host,
     port,

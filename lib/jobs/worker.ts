@@ -1,3 +1,5 @@
+import { setImmediate as waitForImmediate } from 'node:timers/promises';
+
 import type { Analyser } from '@treadlight/domain/analysis';
 import { run as runQueue } from 'graphile-worker';
 
@@ -19,6 +21,8 @@ export interface WorkerOptions {
 }
 
 export interface RunningWorker {
+  /** Settles when the queue stops, also by itself, as after a breaking migration of its schema. */
+  queueExit: Promise<void>;
   /** Stops taking jobs and waits for analyses in progress. */
   stop(): Promise<void>;
 }
@@ -61,9 +65,12 @@ export async function startWorker({ analyser, settings }: WorkerOptions): Promis
   logger.info({ analyserVersion: analyser.version }, 'worker started');
 
   return {
+    queueExit: queueRunner.promise,
     async stop() {
       maintenanceController.abort();
       await Promise.all([queueRunner.stop(), maintenance, monitoringServer?.stop()]);
+      // Lets the unawaited query that releases the last job take a connection before the pool ends.
+      await waitForImmediate();
       await closeStorage(context);
       process.off('unhandledRejection', handleUnhandledRejection);
       logger.info('worker stopped');

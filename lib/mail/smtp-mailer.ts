@@ -3,13 +3,15 @@ import { createTransport } from 'nodemailer';
 import type { Mailer } from './mailer';
 
 const SMTP_TIMEOUT_MS = 8_000;
-const LOOPBACK_HOST_PATTERN = /^(localhost|127(\.\d+){3}|::1)$/;
+const LOOPBACK_HOST_PATTERN = /^(127(\.\d+){3}|::1)$/;
 
 /** Nodemailer's own URL parser would let query parameters switch TLS off. */
 export function buildTransportOptions(smtpUrl: string) {
   const url = new URL(smtpUrl);
-  const host = url.hostname.replace(/^\[|\]$/g, '');
   const hasImplicitTls = url.protocol === 'smtps:';
+  // Nodemailer asks DNS servers before /etc/hosts, so unencrypted mail must not rely on the name.
+  const isPlainLocalhost = url.hostname === 'localhost' && !hasImplicitTls;
+  const host = isPlainLocalhost ? '127.0.0.1' : url.hostname.replace(/^\[|\]$/g, '');
   const defaultPort = hasImplicitTls ? 465 : 587;
   const isLoopback = LOOPBACK_HOST_PATTERN.test(host);
   const credentials = {

@@ -17,7 +17,6 @@ export async function openDirectoryPhotoStore(rootDirectory: string): Promise<Ph
     return access(rootDirectory, constants.R_OK | constants.W_OK);
   }
 
-  await mkdir(rootDirectory, DIRECTORY_OPTIONS);
   await checkHealth();
 
   return {

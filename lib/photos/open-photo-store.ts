@@ -1,3 +1,5 @@
+import { mkdir } from 'node:fs/promises';
+
 import { z } from 'zod';
 
 import { getRootCause } from '../logging/serialise-error';
@@ -26,7 +28,11 @@ const s3ConfigSchema = z
     },
   }));
 
-export async function openPhotoStore(settings: CommonSettings): Promise<PhotoStore> {
+/** Once photos exist, a missing `PHOTO_DIR` is an unmounted volume and must not be created. */
+export async function openPhotoStore(
+  settings: CommonSettings,
+  { canCreateDirectory = false } = {},
+): Promise<PhotoStore> {
   if (Boolean(settings.PHOTO_DIR) === Boolean(settings.S3_BUCKET)) {
     throw new OperatorError('Set exactly one of PHOTO_DIR and S3_BUCKET (see docs/settings.md).');
   }
@@ -36,6 +42,7 @@ export async function openPhotoStore(settings: CommonSettings): Promise<PhotoSto
     return createS3PhotoStore(parseSettings(s3ConfigSchema, settings));
   }
   try {
+    if (canCreateDirectory) await mkdir(settings.PHOTO_DIR, { recursive: true });
     return await openDirectoryPhotoStore(settings.PHOTO_DIR);
   } catch (error) {
     throw new OperatorError(`Cannot use PHOTO_DIR: ${getRootCause(error).message}`);

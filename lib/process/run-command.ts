@@ -2,14 +2,14 @@ import nextEnvironment from '@next/env';
 
 import { OperatorError } from './operator-error';
 
-/** Loads `.env`, runs `main`, and exits with status 1 on an `OperatorError`. */
+/** Loads `.env`, runs `main`, and exits with status 1 if it throws. */
 export async function runCommand(main: () => Promise<void>): Promise<void> {
   nextEnvironment.loadEnvConfig(process.cwd());
   try {
     await main();
   } catch (error) {
-    if (!(error instanceof OperatorError)) throw error;
-    console.error(error.message);
+    console.error(error instanceof OperatorError ? error.message : error);
+    // Rethrowing would not exit, because Next.js installs an `uncaughtException` listener.
     process.exit(1);
   }
 }

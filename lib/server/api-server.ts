@@ -1,4 +1,5 @@
-import type { IncomingMessage, ServerResponse } from 'node:http';
+import { existsSync } from 'node:fs';
+import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import path from 'node:path';
 
 import cors from 'cors';
@@ -6,11 +7,15 @@ import next from 'next';
 
 import { setApiContext } from '../context';
 import { CLIENT_ADDRESS_HEADER, REQUEST_ID_HEADER } from '../http/header-names';
+import { createProblemResponse } from '../http/problem-response';
 import { createSmtpMailer } from '../mail/smtp-mailer';
+import { ProblemError } from '../problem-error';
+import { OperatorError } from '../process/operator-error';
 import type { ApiSettings } from '../settings/settings';
 import { closeStorage, openStorage } from '../storage';
 import { getClientAddress } from './client-address';
-import { startHttpServer, type RunningServer } from './http-server';
+import { sendResponse, startHttpServer, type RunningServer } from './http-server';
+import { hasMalformedPath } from './malformed-path';
 import { logRequest } from './request-log';
 import { discardUnreadBody } from './unread-body';
 
@@ -32,13 +37,7 @@ export async function startApiServer(
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
   });
 
-  const nextApp = next({
-    dev: isDevelopment,
-    dir: PROJECT_DIRECTORY,
-    hostname: settings.HOST,
-    port: settings.PORT,
-  });
-  await nextApp.prepare();
+  const nextApp = await prepareNextApp(settings, isDevelopment);
   const handleNextRequest = nextApp.getRequestHandler();
   const applyCors = cors({
     origin: settings.ALLOWED_ORIGINS,
@@ -50,7 +49,13 @@ export async function startApiServer(
     logRequest(request, response, storage.logger);
     discardUnreadBody(request, response);
     request.headers[CLIENT_ADDRESS_HEADER] = getClientAddress(request, settings.TRUSTED_PROXY);
-    applyCors(request, response, () => handleNextRequest(request, response));
+    applyCors(request, response, () => routeRequest(request, response));
+  }
+
+  function routeRequest(request: IncomingMessage, response: ServerResponse): Promise<void> {
+    if (!hasMalformedPath(request)) return handleNextRequest(request, response);
+    const error = new ProblemError('malformed_request', 'The address is not a valid URL.');
+    return sendResponse(response, createProblemResponse(error, storage.logger));
   }
 
   const server = await startHttpServer(handleRequest, settings.HOST, settings.PORT);
@@ -64,4 +69,21 @@ export async function startApiServer(
       storage.logger.info('API stopped');
     },
   };
+}
+
+async function prepareNextApp(settings: ApiSettings, isDevelopment: boolean) {
+  if (!isDevelopment && !existsSync(path.join(PROJECT_DIRECTORY, '.next/BUILD_ID'))) {
+    throw new OperatorError('There is no production build. Run "npm run build".');
+  }
+  const nextApp = next({
+    dev: isDevelopment,
+    dir: PROJECT_DIRECTORY,
+    hostname: settings.HOST,
+    port: settings.PORT,
+    // Next.js adds an `upgrade` listener for hot reload, which drops requests with "Upgrade: h2c".
+    // In production it gets a server that never listens.
+    httpServer: isDevelopment ? undefined : createServer(),
+  });
+  await nextApp.prepare();
+  return nextApp;
 }

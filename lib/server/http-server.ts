@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
+import { createServer, type RequestListener, type ServerResponse } from 'node:http';
 
 import { getRootCause } from '../logging/serialise-error';
 import { OperatorError } from '../process/operator-error';
@@ -46,4 +46,13 @@ export async function startHttpServer(
       clearTimeout(shutdownTimer);
     },
   };
+}
+
+/** Sends a Fetch API `response` that has a short text body. */
+export async function sendResponse(
+  serverResponse: ServerResponse,
+  response: Response,
+): Promise<void> {
+  serverResponse.writeHead(response.status, Object.fromEntries(response.headers));
+  serverResponse.end(await response.text());
 }

@@ -49,6 +49,11 @@ export const portSchema = z.coerce
   .min(1, PORT_ERROR)
   .max(65_535, PORT_ERROR);
 
+export const smtpUrlSchema = createUrlSchema(/^smtps?$/, 'smtps://USER:PASSWORD@HOST:465').refine(
+  (url) => !/%(?![\da-f]{2})/i.test(url),
+  'must have percent-encoded credentials',
+);
+
 export const originListSchema = createParsedSchema(
   (text) => splitList(text).map(parseOrigin),
   'must be a comma-separated list of origins such as https://app.example.com',

@@ -9,6 +9,7 @@ import {
   createUrlSchema,
   originListSchema,
   portSchema,
+  smtpUrlSchema,
   trustedProxySchema,
 } from './setting-types';
 
@@ -45,7 +46,7 @@ const apiSettingsSchema = commonSettingsSchema.extend({
   PORT: portSchema.default(3000),
   PUBLIC_URL: createUrlSchema(/^https?$/, 'https://api.example.com'),
   AUTH_SECRET: z.string('is not set').min(32, 'must have at least 32 characters'),
-  SMTP_URL: createUrlSchema(/^smtps?$/, 'smtps://USER:PASSWORD@HOST:465'),
+  SMTP_URL: smtpUrlSchema,
   MAIL_FROM: z.string('is not set').includes('@', 'must contain an e-mail address'),
   SUPPORT_EMAIL: z.email('must be an e-mail address').optional(),
   ALLOWED_ORIGINS: originListSchema.prefault(''),

@@ -1,6 +1,6 @@
 import { inspectionQuerySchema, inspectionSubmissionSchema } from '@treadlight/domain/inspection';
 
-import { readPhotoUpload } from '@/lib/http/photo-upload';
+import { withPhotoUpload } from '@/lib/http/photo-upload';
 import { readQuery } from '@/lib/http/request-input';
 import { defineRoute } from '@/lib/http/route';
 import { validateInput } from '@/lib/http/validate-input';
@@ -11,9 +11,10 @@ export const GET = defineRoute((context) =>
   listInspections(context, readQuery(context, inspectionQuerySchema)),
 );
 
-export const POST = defineRoute(async (context) => {
-  const { fields, photos } = await readPhotoUpload(context);
-  const submission = validateInput(inspectionSubmissionSchema, fields);
-  const { inspection, isCreated } = await submitInspection(context, submission, photos);
-  return Response.json(inspection, { status: isCreated ? 201 : 200 });
-});
+export const POST = defineRoute((context) =>
+  withPhotoUpload(context, async ({ fields, photos }) => {
+    const submission = validateInput(inspectionSubmissionSchema, fields);
+    const { inspection, isCreated } = await submitInspection(context, submission, photos);
+    return Response.json(inspection, { status: isCreated ? 201 : 200 });
+  }),
+);

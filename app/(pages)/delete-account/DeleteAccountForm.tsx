@@ -19,7 +19,7 @@ export function DeleteAccountForm() {
 
   if (step === 'deleted') {
     return (
-      <p role="status" className="card">
+      <p role="status" className="notice">
         Done. Treadlight no longer has an account for <strong>{email}</strong>.
       </p>
     );

@@ -29,7 +29,7 @@ export default function DisclaimerPage() {
           </li>
         ))}
       </ul>
-      <p>No rating means that a tyre is safe or legal.</p>
+      <p>Even Good doesn’t mean that a tyre is safe or legal.</p>
 
       <h2>What a photo can’t show</h2>
       <ul>
