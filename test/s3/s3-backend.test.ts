@@ -1,0 +1,36 @@
+import { afterEach, beforeEach, expect, test } from 'vitest';
+
+import { startTestBackend, type TestBackend } from '../support/test-backend';
+import { createTestBucket } from './test-bucket';
+
+let bucket: Awaited<ReturnType<typeof createTestBucket>>;
+let backend: TestBackend;
+
+beforeEach(async () => {
+  bucket = await createTestBucket();
+  backend = await startTestBackend({ settings: bucket.settings });
+});
+
+afterEach(async () => {
+  await backend?.stop();
+  await bucket?.delete();
+});
+
+async function createUserWithInspection() {
+  const user = await backend.signIn();
+  const vehicle = await user.createVehicle();
+  return { user, inspection: await user.completeInspection(vehicle.id) };
+}
+
+test('the worker analyses the same object that the API serves', async () => {
+  const { user, inspection } = await createUserWithInspection();
+  const { body: servedJpeg } = await user.get(inspection.photos[0].url);
+  expect(backend.analyser.calls[0].tread).toEqual(servedJpeg);
+});
+
+test('deleting an account empties the bucket', async () => {
+  const { user } = await createUserWithInspection();
+  expect(await bucket.listKeys()).toHaveLength(6);
+  await user.delete('/me');
+  await expect.poll(bucket.listKeys, { timeout: 20_000 }).toEqual([]);
+});
