@@ -4,8 +4,6 @@ import type { ProblemCode } from '@treadlight/domain/problem';
 import type { UploadState } from '../../data/uploads';
 import { openPlan } from '../../navigation/navigate';
 import { Button } from '../../ui/Button';
-import { FactList } from '../../ui/FactList';
-import { formatLongDate } from '../../ui/format-date';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { StatusCard } from '../../ui/StatusCard';
 import { MoveInspectionButton } from './MoveInspectionButton';
@@ -42,12 +40,9 @@ export function UploadStatusCard({ inspection, uploadState }: UploadStatusCardPr
   const status = getUploadStatus(uploadState);
 
   if (uploadState.phase === 'rejected') {
-    const { code, detail, resetsOn } = uploadState.rejection;
+    const { code, detail } = uploadState.rejection;
     return (
       <StatusCard status={status} message={`${detail} Your photos are still on this phone.`}>
-        {resetsOn !== undefined && (
-          <FactList facts={[{ label: 'Scans reset', value: formatLongDate(resetsOn) }]} />
-        )}
         {PLAN_REJECTION_CODES.includes(code) && (
           <Button label="See your plan" icon="zap" variant="outline" onPress={openPlan} />
         )}

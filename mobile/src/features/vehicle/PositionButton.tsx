@@ -4,7 +4,7 @@ import type { Vehicle } from '@treadlight/domain/vehicle';
 import { Pressable, StyleSheet, View, type DimensionValue } from 'react-native';
 
 import { colors, fonts, radii, spacing, tones } from '../../theme';
-import { AppText } from '../../ui/AppText';
+import { AppText, HALF_WIDTH_MAX_FONT_MULTIPLIER } from '../../ui/AppText';
 import { formatDate } from '../../ui/format-date';
 import { Icon } from '../../ui/Icon';
 import { RATING_APPEARANCES } from '../../ui/status-appearance';
@@ -78,6 +78,7 @@ export function PositionButton({
           <AppText
             key={text}
             variant="caption"
+            maxFontSizeMultiplier={HALF_WIDTH_MAX_FONT_MULTIPLIER}
             color={tone ? tones[tone].text : colors.textMuted}
             style={[!tone && styles.mutedLine, isRightSide && styles.rightLine]}
           >

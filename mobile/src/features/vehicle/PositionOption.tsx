@@ -4,7 +4,7 @@ import type { Rating } from '@treadlight/domain/rating';
 import { StyleSheet } from 'react-native';
 
 import { colors, radii, spacing } from '../../theme';
-import { AppText } from '../../ui/AppText';
+import { AppText, HALF_WIDTH_MAX_FONT_MULTIPLIER } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { ScalePressable } from '../../ui/ScalePressable';
 import { RatingDot } from './RatingDot';
@@ -36,7 +36,9 @@ export function PositionOption({ position, rating, isLocked, onPress }: Position
       >
         {POSITION_LABELS[position]}
       </AppText>
-      <AppText variant="label">{isLocked ? 'Premium only' : ratingLabel}</AppText>
+      <AppText variant="label" maxFontSizeMultiplier={HALF_WIDTH_MAX_FONT_MULTIPLIER}>
+        {isLocked ? 'Premium only' : ratingLabel}
+      </AppText>
     </ScalePressable>
   );
 }
