@@ -1,9 +1,8 @@
-import type { InfiniteData } from '@tanstack/react-query';
 import type { Account } from '@treadlight/domain/account';
 import type { Inspection } from '@treadlight/domain/inspection';
-import type { Page } from '@treadlight/domain/page';
 import type { PositionStatus, Vehicle } from '@treadlight/domain/vehicle';
 
+import type { InspectionPages } from './cached-inspections';
 import { mergeInspections, mergeIntoVehicle, updatePositionStatus } from './merge-inspections';
 import { invalidateServerQueries, queryClient } from './query-client';
 import {
@@ -17,8 +16,6 @@ import {
 
 // Each response is written to every query that shows it, so that the cache stays correct if the
 // connection drops before the refetch.
-
-type InspectionPages = InfiniteData<Page<Inspection>>;
 
 function updateVehicles(update: (vehicles: Vehicle[]) => Vehicle[]): void {
   queryClient.setQueryData<Vehicle[]>(VEHICLES_KEY, (vehicles) => vehicles && update(vehicles));
@@ -100,17 +97,4 @@ export function evictInspection(deleted: Inspection): void {
   );
   evictInspections(({ id }) => id === deleted.id);
   void invalidateServerQueries();
-}
-
-/** Searches the vehicle list and the history lists, which hold complete inspections. */
-export function findListedInspection(inspectionId: string): Inspection | undefined {
-  const positionInspections = (queryClient.getQueryData<Vehicle[]>(VEHICLES_KEY) ?? [])
-    .flatMap((vehicle) => Object.values(vehicle.positions))
-    .flatMap((status) => Object.values(status))
-    .filter((inspection) => inspection !== null);
-  const historyInspections = queryClient
-    .getQueriesData<InspectionPages>({ queryKey: INSPECTION_LISTS_KEY })
-    .flatMap(([, list]) => list?.pages ?? [])
-    .flatMap((page) => page.items);
-  return [...positionInspections, ...historyInspections].find(({ id }) => id === inspectionId);
 }

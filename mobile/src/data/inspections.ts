@@ -13,9 +13,10 @@ import {
   retryInspection,
   updateInspection,
 } from '../api/inspections';
-import { cacheInspection, evictInspection, findListedInspection } from './cache-updates';
+import { cacheInspection, evictInspection } from './cache-updates';
+import { findCachedInspection, listCachedInspections } from './cached-inspections';
 import { mergeInspections } from './merge-inspections';
-import { getQueueItem, useQueue, useQueueItem } from './outbox/outbox-store';
+import { useQueue, useQueueItem } from './outbox/outbox-store';
 import { discardFromOutbox } from './outbox/queue';
 import { convertToInspection, listQueuedInspections } from './outbox/queued-resources';
 import { deleteDownloadedPhotos } from './photo-source';
@@ -54,10 +55,12 @@ export function useInspections(filter: InspectionFilter = {}): InspectionListSta
       state.data?.pages.some((page) => page.items.some(isAnalysing)) ? POLL_INTERVAL_MS : false,
   });
 
+  // A list that was never loaded can still show, offline, what the other queries have cached.
+  const fallbackInspections = query.isError ? listCachedInspections() : [];
   const inspections = mergeInspections(
-    query.data?.pages.flatMap((page) => page.items) ?? [],
-    listQueuedInspections(queue).filter((inspection) => matchesFilter(inspection, filter)),
-  );
+    query.data?.pages.flatMap((page) => page.items) ?? fallbackInspections,
+    listQueuedInspections(queue),
+  ).filter((inspection) => matchesFilter(inspection, filter));
   const hasData = query.data !== undefined || isVehicleQueued || inspections.length > 0;
   return {
     ...replaceQueryData(query, hasData ? inspections : undefined),
@@ -74,13 +77,16 @@ export function useInspection(inspectionId: string): QueryState<Inspection | nul
     queryKey: getInspectionKey(inspectionId),
     queryFn: () => fetchInspection(inspectionId),
     enabled: item === undefined,
-    initialData: () => findListedInspection(inspectionId),
+    initialData: () => findCachedInspection(inspectionId),
     staleTime: 0,
     refetchInterval: ({ state }) => (isAnalysing(state.data) ? POLL_INTERVAL_MS : false),
   });
 
+  // When polling fails, a list may already hold the result.
+  const isPollFailing = query.isError && isAnalysing(query.data);
+  const inspection = (isPollFailing ? findCachedInspection(inspectionId) : undefined) ?? query.data;
+
   // A finished analysis also changes the vehicle, the histories and the allowance.
-  const inspection = query.data;
   const wasAnalysingRef = useRef(false);
   useEffect(() => {
     if (inspection && wasAnalysingRef.current && !isAnalysing(inspection))
@@ -112,9 +118,7 @@ export function useRetryInspection(inspectionId: string) {
 export function useDeleteInspection() {
   return useMutation({
     async mutationFn(inspection: Inspection) {
-      const item = getQueueItem(inspection.id);
-      const isLocalOnly = item?.kind === 'inspection' && item.serverPhotos === null;
-      if (!isLocalOnly) await deleteInspection(inspection.id);
+      await deleteInspection(inspection.id);
       await deleteDownloadedPhotos(inspection.vehicleId, inspection.id);
       await discardFromOutbox(inspection.id);
       evictInspection(inspection);

@@ -1,4 +1,4 @@
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { MutationCache, QueryClient, type Query } from '@tanstack/react-query';
 
 import { isRejection } from '../api/errors';
 import { isOnline } from '../services/connectivity';
@@ -20,6 +20,12 @@ export const queryClient = new QueryClient({
     },
     mutations: { networkMode: 'always' },
   },
+  mutationCache: new MutationCache({
+    // Screens offer only the actions that the cache allows, so a rejection suggests a stale cache.
+    onError(error) {
+      if (isRejection(error)) void invalidateServerQueries();
+    },
+  }),
 });
 
 export function isServerQuery({ queryKey }: Query): boolean {

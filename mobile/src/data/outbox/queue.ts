@@ -46,7 +46,7 @@ export function setRejection(itemId: string, rejection: Rejection | null): Promi
 export function clearAllRejections(): Promise<void> {
   return updateOutbox((outbox) => ({
     ...outbox,
-    queue: outbox.queue.map((item) => ({ ...item, rejection: null })),
+    queue: outbox.queue.map((item) => (item.rejection ? { ...item, rejection: null } : item)),
   }));
 }
 

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 
 import { DisplayableError, getErrorMessage, getProblem, isRejection } from '../../api/errors';
 import { isOnline } from '../../services/connectivity';
+import { invalidateServerQueries } from '../query-client';
 import type { QueueItem, Rejection } from './outbox-schema';
 import { getQueueItem, useOutbox } from './outbox-store';
 import { dequeueItem, setRejection } from './queue';
@@ -60,6 +61,7 @@ async function processItem(item: QueueItem, signal: AbortSignal): Promise<void> 
     const rejection = convertToRejection(error);
     if (!rejection) throw error;
     await setRejection(item.id, rejection);
+    void invalidateServerQueries();
   }
 }
 
