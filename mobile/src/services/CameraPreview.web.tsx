@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 
 import type { CameraPreviewProps } from './camera';
 
@@ -28,7 +28,7 @@ function captureFrame(video: HTMLVideoElement): string {
 export function CameraPreview({ ref, isTorchOn, onReady, onError }: CameraPreviewProps) {
   const videoRef = useRef<HTMLVideoElement>(null);
   const [track, setTrack] = useState<MediaStreamTrack>();
-  const reportError = useEffectEvent(onError);
+  const [hasFailed, setHasFailed] = useState(false);
 
   useEffect(() => {
     const trackPromise = navigator.mediaDevices.getUserMedia({ video: VIDEO_CONSTRAINTS }).then(
@@ -38,10 +38,14 @@ export function CameraPreview({ ref, isTorchOn, onReady, onError }: CameraPrevie
         setTrack(videoTrack);
         return videoTrack;
       },
-      () => reportError(),
+      () => setHasFailed(true),
     );
     return () => void trackPromise.then((videoTrack) => videoTrack?.stop());
   }, []);
+
+  useEffect(() => {
+    if (hasFailed) onError();
+  }, [hasFailed, onError]);
 
   useEffect(() => {
     if (track && 'torch' in track.getCapabilities()) {

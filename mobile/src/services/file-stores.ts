@@ -37,3 +37,8 @@ export const documentStore = createFileStore(Paths.document);
 
 /** The system may delete these when storage is low. */
 export const cacheStore = createFileStore(Paths.cache);
+
+/** Deletes a file that the camera or the picker created. Ignores a `uri` outside the cache directory. */
+export function deleteTemporaryFile(uri: string): void {
+  if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
+}

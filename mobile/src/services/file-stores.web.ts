@@ -16,7 +16,7 @@ function createFileStore(databaseName: string): FileStore {
     async importFile(sourceUri, path) {
       const response = await fetch(sourceUri);
       await set(path, await response.arrayBuffer(), objectStore);
-      URL.revokeObjectURL(sourceUri);
+      deleteTemporaryFile(sourceUri);
     },
     writeFile(path, content) {
       return set(path, content, objectStore);
@@ -40,3 +40,7 @@ function createFileStore(databaseName: string): FileStore {
 export const documentStore = createFileStore('treadlight-documents');
 
 export const cacheStore = createFileStore('treadlight-cache');
+
+export function deleteTemporaryFile(uri: string): void {
+  URL.revokeObjectURL(uri);
+}

@@ -6,8 +6,9 @@ import {
 import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
 
 import { DisplayableError } from '../api/errors';
+import { deleteTemporaryFile } from './file-stores';
 
-/** Re-encodes the image at `sourceUri` as an upright JPEG of upload size, without metadata. */
+/** Replaces the temporary image at `sourceUri` with an upright JPEG of upload size, without metadata. */
 export async function preparePhoto(sourceUri: string): Promise<ImageResult> {
   const context = ImageManipulator.manipulate(sourceUri);
   // Native bitmaps take up to 200 MB each, too much to leave to the garbage collector.
@@ -20,12 +21,21 @@ export async function preparePhoto(sourceUri: string): Promise<ImageResult> {
     if (sizeError) throw new DisplayableError(sizeError);
 
     const { crop, outputSize } = computePhotoTransform(source);
-    context.crop({ originX: crop.left, originY: crop.top, width: crop.width, height: crop.height });
-    if (outputSize.width < crop.width) context.resize(outputSize);
-    const output = await context.renderAsync();
-    nativeObjects.push(output);
+    let output = source;
+    if (outputSize.width < source.width || outputSize.height < source.height) {
+      context.crop({
+        originX: crop.left,
+        originY: crop.top,
+        width: crop.width,
+        height: crop.height,
+      });
+      context.resize(outputSize);
+      output = await context.renderAsync();
+      nativeObjects.push(output);
+    }
     return await output.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
   } finally {
     nativeObjects.forEach((nativeObject) => nativeObject.release());
+    deleteTemporaryFile(sourceUri);
   }
 }

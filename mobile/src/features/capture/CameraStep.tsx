@@ -109,7 +109,10 @@ export function CameraStep({
         />
       }
     >
-      {errorNotice || (qualityNote && <Notice tone="warning" message={qualityNote.message} />)}
+      {errorNotice ||
+        (qualityNote && (
+          <Notice tone="warning" title="Your last photo" message={qualityNote.message} />
+        ))}
       <Viewfinder>
         {permissions.isCameraGranted && (
           <CameraPreview

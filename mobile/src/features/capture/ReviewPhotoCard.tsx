@@ -24,7 +24,7 @@ export function ReviewPhotoCard({ step, photo, onRetake }: ReviewPhotoCardProps)
     <Card aria-label={`Retake ${step} photo`} onPress={onRetake} style={styles.card}>
       <Image source={source} accessibilityLabel={`Your ${step} photo`} style={styles.photo} />
       <View style={styles.details}>
-        <AppText variant="strong">{STEP_TITLES[step]}</AppText>
+        <AppText variant="sectionTitle">{STEP_TITLES[step]}</AppText>
         {photo && !isToday(photo.capturedAt) && (
           <AppText variant="label">Taken {formatDate(photo.capturedAt)}</AppText>
         )}
@@ -41,7 +41,7 @@ export function ReviewPhotoCard({ step, photo, onRetake }: ReviewPhotoCardProps)
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, maxHeight: 200, flexDirection: 'row', gap: 0, padding: 0 },
-  photo: { width: '42%', backgroundColor: colors.surface },
+  photo: { width: '44%', backgroundColor: colors.surface },
   details: {
     flex: 1,
     justifyContent: 'center',

@@ -1,4 +1,4 @@
-import type { PhotoStep } from '@treadlight/domain/analysis';
+import { PHOTO_STEPS, type PhotoStep } from '@treadlight/domain/analysis';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -41,7 +41,15 @@ export function ReviewStep({
 
   return (
     <Screen topBar={topBar} footer={<Button label="Submit" icon="send" onPress={onSubmit} />}>
-      <ScreenTitle overline={vehicleNickname} title="Review photos" />
+      <ScreenTitle
+        overline={vehicleNickname}
+        title="Review photos"
+        description={
+          steps.length < PHOTO_STEPS.length
+            ? "We keep the rest of this check's photos and look at all three again."
+            : undefined
+        }
+      />
       <ErrorNotice error={error} />
       <View style={styles.photos}>
         {steps.map((step) => (

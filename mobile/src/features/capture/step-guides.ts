@@ -9,7 +9,7 @@ export const STEP_TITLES: Record<PhotoStep, string> = {
 
 /** What the driver should verify in each photo before using it. */
 export const STEP_QUESTIONS: Record<PhotoStep, string> = {
-  tread: 'Are the grooves sharp, from edge to edge?',
+  tread: 'Are all the grooves in focus?',
   sidewall: 'Can you read the size and the DOT code?',
   wheel: 'Is the whole tyre in view, down to the road?',
 };
@@ -22,7 +22,7 @@ export function listStepTips(step: PhotoStep, position: Position): string[] {
     case 'tread':
       return [
         'Park safely, handbrake on',
-        'Left and right are as seated',
+        `${position.endsWith('L') ? 'Left' : 'Right'} side, as seated in the car`,
         isSteered ? 'Turn the steering fully' : 'Crouch behind the tyre',
         DISTANCE_TIP,
       ];

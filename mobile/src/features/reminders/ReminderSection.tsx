@@ -48,7 +48,7 @@ export function ReminderSection() {
             Notify me when a check is due
           </AppText>
           <Switch
-            aria-label="Notify me when a check is due"
+            accessibilityLabel="Notify me when a check is due"
             value={settings.areNotificationsEnabled}
             onValueChange={toggleNotifications}
             trackColor={{ true: colors.brand, false: colors.borderStrong }}

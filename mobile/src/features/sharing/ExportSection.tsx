@@ -14,7 +14,7 @@ export function ExportSection() {
   };
   return (
     <TitledSection title="Your data">
-      <AppText variant="muted">Every vehicle, check and photo, in one zip file to keep.</AppText>
+      <AppText variant="muted">Every vehicle, check and photo, in one zip file.</AppText>
       <ShareButton label="Export everything" icon="download" download={download} />
     </TitledSection>
   );

@@ -4,6 +4,7 @@ import type { Vehicle } from '@treadlight/domain/vehicle';
 import { useQueuedManualRecords } from '../../data/tyres';
 import { useNow } from '../../services/clock';
 import { AppText } from '../../ui/AppText';
+import { buildReportDownload } from './download';
 import { ShareButton } from './ShareButton';
 
 /** Renders nothing until the vehicle has a result. */
@@ -18,11 +19,10 @@ export function VehicleReportButton({ vehicle }: { vehicle: Vehicle }) {
     ({ unfinishedInspection }) => unfinishedInspection && unfinishedInspection.status !== 'failed',
   );
   const isIncomplete = hasPendingInspection || hasUnsentRecord;
-  const download = {
-    url: `/vehicles/${vehicle.id}/report`,
-    fileName: `treadlight-car-report-${formatUtcDate(now)}.pdf`,
-    mimeType: 'application/pdf',
-  };
+  const download = buildReportDownload(
+    `/vehicles/${vehicle.id}`,
+    `treadlight-car-report-${formatUtcDate(now)}`,
+  );
   return (
     <>
       <ShareButton

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../theme';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { ScreenTitle } from '../../ui/ScreenTitle';
 import { TopBar } from '../../ui/TopBar';
@@ -74,6 +75,10 @@ export function WalkOverview({
           ))}
         </View>
       </Card>
+      <Notice
+        icon="clock"
+        message="Each tyre is sent and analysed while you photograph the next."
+      />
     </Screen>
   );
 }
@@ -84,10 +89,10 @@ const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
     flexDirection: 'row',
-    gap: spacing.lg,
+    gap: spacing.md,
     padding: spacing.md,
     backgroundColor: colors.surface,
   },
-  car: { width: '44%' },
+  car: { width: '46%' },
   entries: { flex: 1, justifyContent: 'space-evenly' },
 });

@@ -62,7 +62,7 @@ export function StepOutline({ step }: { step: PhotoStep }) {
           ))}
           <Path d={CORNER_MARKS_PATH} stroke={colors.text} strokeWidth={2.5} />
         </G>
-        {step === 'sidewall' && <SidewallLettering color={colors.text} opacity={0.25} />}
+        {step === 'sidewall' && <SidewallLettering color={colors.text} opacity={0.4} />}
       </Svg>
     </View>
   );
