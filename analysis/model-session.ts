@@ -2,6 +2,8 @@ import { fileURLToPath } from 'node:url';
 
 import { InferenceSession } from 'onnxruntime-node';
 
+export const MODEL_DIRECTORY = new URL('./models/', import.meta.url);
+
 export interface InferenceOptions {
   /** Threads that one inference may use. */
   threadCount: number;
@@ -15,7 +17,7 @@ export function openModelSession(
   // ONNX Runtime reads this when the first session creates its environment.
   process.env.ORT_DISABLE_TELEMETRY = '1';
 
-  const modelPath = fileURLToPath(new URL(`./models/${fileName}`, import.meta.url));
+  const modelPath = fileURLToPath(new URL(fileName, MODEL_DIRECTORY));
   return InferenceSession.create(modelPath, {
     executionProviders: ['cpu'],
     intraOpNumThreads: threadCount,

@@ -3,6 +3,8 @@ import { readFile } from 'node:fs/promises';
 import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
 
+import { OperatorError } from '@/lib/process/operator-error';
+
 export const splitSchema = z.enum(['train', 'tune', 'test']);
 export type Split = z.infer<typeof splitSchema>;
 
@@ -19,7 +21,7 @@ export async function readLabelRows<Row>(
   return records.map((record, index) => {
     const result = rowSchema.safeParse(record);
     if (!result.success) {
-      throw new Error(`${csvPath}, row ${index + 1}: ${z.prettifyError(result.error)}`);
+      throw new OperatorError(`${csvPath}, row ${index + 1}: ${z.prettifyError(result.error)}`);
     }
     return result.data;
   });

@@ -65,13 +65,13 @@ class InvertedResidual(nn.Module):
         super().__init__()
         is_first_block = input_channels == STEM_CHANNELS
         hidden_channels = input_channels if is_first_block else input_channels * 6
-        expansion = [*create_convolution(input_channels, hidden_channels, 1), nn.ReLU6()]
+        expansion = [*create_convolution(input_channels, hidden_channels, 1), nn.ReLU6(inplace=True)]
         self.layers = nn.Sequential(
             *([] if is_first_block else expansion),
             *create_convolution(
                 hidden_channels, hidden_channels, kernel_size, stride, groups=hidden_channels
             ),
-            nn.ReLU6(),
+            nn.ReLU6(inplace=True),
             *create_convolution(hidden_channels, output_channels, 1),
         )
         self.has_shortcut = stride == 1 and input_channels == output_channels
@@ -95,7 +95,7 @@ class EfficientNetLite(nn.Module):
 
     def __init__(self, variant: Variant) -> None:
         super().__init__()
-        self.stem = nn.Sequential(*create_convolution(3, STEM_CHANNELS, 3, stride=2), nn.ReLU6())
+        self.stem = nn.Sequential(*create_convolution(3, STEM_CHANNELS, 3, stride=2), nn.ReLU6(inplace=True))
         self.stages = nn.Sequential()
         input_channels = STEM_CHANNELS
         for channels, depth, kernel_size, stride in zip(
@@ -111,7 +111,7 @@ class EfficientNetLite(nn.Module):
             self.stages.append(stage)
             input_channels = channels
         self.head = nn.Sequential(
-            *create_convolution(input_channels, EMBEDDING_CHANNELS, 1), nn.ReLU6()
+            *create_convolution(input_channels, EMBEDDING_CHANNELS, 1), nn.ReLU6(inplace=True)
         )
         self.imagenet_classifier = nn.Linear(EMBEDDING_CHANNELS, 1000)
 

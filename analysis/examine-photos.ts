@@ -1,0 +1,81 @@
+import { PHOTO_STEPS, type Finding, type PhotoStep } from '@treadlight/domain/analysis';
+
+import {
+  findCloseUpEvidence,
+  findWheelEvidence,
+  type DefectEvidence,
+} from './condition/defect-evidence';
+import { convertToGrey, type GreyImage } from './grey-image';
+import {
+  findQualityIssues,
+  type QualityEvidence,
+  type QualityIssue,
+} from './quality/quality-issues';
+import type { RgbImage } from './rgb-image';
+import type { AnalysisStages } from './stages';
+import { assessInflation } from './wheel/assess-inflation';
+import type { WheelGeometry } from './wheel/wheel-geometry';
+
+export type EncodedPhotos = Partial<Record<PhotoStep, Uint8Array>>;
+
+interface MeasuredPhoto extends QualityEvidence {
+  image: RgbImage;
+  greyImage: GreyImage;
+  wheel: WheelGeometry | null;
+}
+
+export interface ExaminedPhoto extends MeasuredPhoto {
+  issues: QualityIssue[];
+  /** True when a tyre shows clearly, even if from the wrong side for the step. */
+  isTyreVisible: boolean;
+  evidence: DefectEvidence[];
+}
+
+export async function examinePhotos(
+  stages: AnalysisStages,
+  encodedPhotos: EncodedPhotos,
+): Promise<ExaminedPhoto[]> {
+  const photos = await Promise.all(
+    PHOTO_STEPS.flatMap((step) => {
+      const encodedPhoto = encodedPhotos[step];
+      return encodedPhoto ? [decodeAndMeasurePhoto(stages, step, encodedPhoto)] : [];
+    }),
+  );
+  return Promise.all(
+    photos.map(async (photo) => {
+      const otherPhotos = photos.filter((other) => other !== photo);
+      const issues = findQualityIssues(photo, otherPhotos);
+      const isTyreVisible = issues.every(
+        ({ code, isBlocking }) => !isBlocking || code === 'wrong_view',
+      );
+      const evidence = isTyreVisible ? await findEvidence(stages, photo) : [];
+      return { ...photo, issues, isTyreVisible, evidence };
+    }),
+  );
+}
+
+async function decodeAndMeasurePhoto(
+  stages: AnalysisStages,
+  step: PhotoStep,
+  encodedPhoto: Uint8Array,
+): Promise<MeasuredPhoto> {
+  const image = await stages.decodePhoto(encodedPhoto).catch((cause: Error) => {
+    throw new Error(`Cannot decode the ${step} photo: ${cause.message}`, { cause });
+  });
+  const greyImage = convertToGrey(image);
+  const [measurements, views, wheel] = await Promise.all([
+    stages.measurePhoto(greyImage),
+    stages.classifyView(image),
+    step === 'tread' ? null : stages.locateWheel(image),
+  ]);
+  const inflation = step === 'wheel' && wheel ? assessInflation(wheel) : undefined;
+  return { step, image, greyImage, measurements, views, wheel, inflation };
+}
+
+async function findEvidence(
+  stages: AnalysisStages,
+  { step, greyImage, wheel }: MeasuredPhoto,
+): Promise<DefectEvidence[]> {
+  if (step !== 'wheel') return findCloseUpEvidence(stages, step, greyImage);
+  return wheel ? findWheelEvidence(stages, greyImage, wheel) : [];
+}

@@ -1,0 +1,60 @@
+import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
+import path from 'node:path';
+
+import { OperatorError } from '@/lib/process/operator-error';
+import { runCommand } from '@/lib/process/run-command';
+
+import { parseCommandLine, resolveArgumentPath } from './analyse/command-line';
+import { evaluateCondition } from './evaluate/condition';
+import { computeConditionMeasures, listConditionErrors } from './evaluate/condition-measures';
+import { splitSchema } from './evaluate/labels';
+import { evaluateMarkings } from './evaluate/markings';
+import { formatMeasureTable, type Measure } from './evaluate/measure';
+import { evaluateStockOcr } from './evaluate/stock-ocr';
+
+const USAGE = `Usage: npm run evaluate -- DIRECTORY [options]
+  DIRECTORY holds condition.csv, markings.csv or both, and the photos that they list.
+  --split train|tune|test  the rows to measure (default: test)
+  --upload-size            measure condition on copies at the app's upload size
+  --list-errors            also print the file behind each condition error
+  --stock-ocr              also measure stock PP-OCR on the markings`;
+
+function printMeasures(title: string, measures: Measure[]): void {
+  console.log(`\n${title} (count, rate, 95% interval)\n${formatMeasureTable(measures)}`);
+}
+
+await runCommand(async () => {
+  const { values, positionals } = parseCommandLine(USAGE, {
+    split: { type: 'string', default: 'test' },
+    'upload-size': { type: 'boolean', default: false },
+    'list-errors': { type: 'boolean' },
+    'stock-ocr': { type: 'boolean' },
+  });
+  const { data: split } = splitSchema.safeParse(values.split);
+  if (!split) throw new OperatorError(`Unknown --split "${values.split}".\n${USAGE}`);
+  const [directoryArgument, ...extraArguments] = positionals;
+  if (!directoryArgument || extraArguments.length > 0) {
+    throw new OperatorError(`Expected one directory, got ${positionals.length}.\n${USAGE}`);
+  }
+
+  const directory = resolveArgumentPath(directoryArgument);
+  const hasConditionLabels = existsSync(path.join(directory, 'condition.csv'));
+  const hasMarkingLabels = existsSync(path.join(directory, 'markings.csv'));
+  if (!hasConditionLabels && !hasMarkingLabels) {
+    throw new OperatorError(`${directory} has neither condition.csv nor markings.csv.`);
+  }
+
+  const options = { threadCount: availableParallelism(), useUploadSize: values['upload-size'] };
+  if (hasConditionLabels) {
+    const outcomes = await evaluateCondition(directory, split, options);
+    printMeasures(`Condition, ${split} split`, computeConditionMeasures(outcomes));
+    if (values['list-errors']) console.log(`\n${listConditionErrors(outcomes).join('\n')}`);
+  }
+  if (hasMarkingLabels) {
+    printMeasures(`Markings, ${split} split`, await evaluateMarkings(directory, split, options));
+  }
+  if (hasMarkingLabels && values['stock-ocr']) {
+    printMeasures(`Stock PP-OCR, ${split} split`, await evaluateStockOcr(directory, split));
+  }
+});

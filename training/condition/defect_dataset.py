@@ -1,0 +1,150 @@
+"""Random labelled crops for the defect network."""
+
+import math
+from collections import Counter
+from collections.abc import Sequence
+from concurrent.futures import ThreadPoolExecutor
+
+import cv2
+import numpy as np
+from numpy.random import Generator
+from torch.utils.data import Dataset
+
+from training.condition.augmentation import augment_crop
+from training.condition.defect_labels import (
+    DEFECTS,
+    NEGATIVE,
+    POSITIVE,
+    UNLABELLED,
+    CellLabels,
+    get_defect_boxes,
+    label_cells,
+)
+from training.condition.defect_network import OUTPUT_STRIDE_PX
+from training.condition.imaging import (
+    FloatImage,
+    as_float_image,
+    convert_to_float,
+    create_coordinate_grid,
+    resize_pixels,
+)
+from training.condition.photos import Photo, Pixels, load_pixels
+from training.rendering.random_wheel import sample_log_uniform
+
+CROP_SIDE_PX = 288
+CELL_COUNT = CROP_SIDE_PX // OUTPUT_STRIDE_PX
+
+
+def compute_sampling_probabilities(
+    photos: Sequence[Photo], source_weights: dict[str, float]
+) -> list[float]:
+    """Splits each source's weight between its photos, damping tyres with many photos."""
+    group_sizes = Counter((photo.source, photo.group) for photo in photos)
+    weights = np.array([group_sizes[photo.source, photo.group] ** -0.5 for photo in photos])
+    sources = np.array([photo.source for photo in photos])
+    for source in set(sources):
+        weights[sources == source] *= source_weights[source] / weights[sources == source].sum()
+    return list(weights / weights.sum())
+
+
+def sample_scaled_side(photo: Photo, native_side_px: float, rng: Generator) -> float:
+    """Returns the geometric mean of width and height at which to crop the photo."""
+    if photo.label == "cracked":
+        # Hairline cracks vanish when reduced further, and the label would then be wrong.
+        return sample_log_uniform(rng, np.clip(0.6 * native_side_px, 300, 560), 780)
+    is_detail_crop = photo.view == "close-up" or rng.random() < 0.15
+    return sample_log_uniform(rng, 320, 800) if is_detail_crop else rng.uniform(240, 420)
+
+
+def sample_crop_transform(photo: Photo, width: int, height: int, rng: Generator) -> FloatImage:
+    """Returns the 2x3 affine matrix from crop pixels to pixels of the scaled photo."""
+    tilt = rng.uniform(-0.8, 0.8) if rng.random() < 0.35 else rng.normal(0, 0.06)
+    angle = tilt + rng.integers(4) * math.pi / 2
+    rotation = np.array([[math.cos(angle), -math.sin(angle)], [math.sin(angle), math.cos(angle)]])
+    linear = rotation @ np.diag([rng.choice([-1, 1]), 1])
+
+    size = np.array([width, height])
+    max_offset = np.maximum(size - CROP_SIDE_PX, 0) / 2 + 0.1 * CROP_SIDE_PX
+    offset = rng.uniform(-max_offset, max_offset)
+    boxes = get_defect_boxes(photo)
+    if boxes and rng.random() < 0.6:
+        box = boxes[rng.integers(len(boxes))]
+        target = rng.uniform([box.left, box.top], [box.right, box.bottom])
+        jitter = rng.uniform(-0.2, 0.2, 2) * CROP_SIDE_PX
+        offset = np.clip((target - 0.5) * size + jitter, -max_offset, max_offset)
+    translation = size / 2 + offset - linear @ np.full(2, CROP_SIDE_PX / 2)
+    return as_float_image(np.column_stack([linear, translation]))
+
+
+def reflect_into_unit_interval(values: FloatImage) -> FloatImage:
+    return as_float_image(1 - np.abs(1 - np.abs(values) % 2))
+
+
+def is_defect_in_crop(photo: Photo, labels: CellLabels, photo_area_px: int) -> bool:
+    boxes = get_defect_boxes(photo)
+    box_area = sum((box.right - box.left) * (box.bottom - box.top) for box in boxes)
+    visible_area_px = int((labels == POSITIVE).sum()) * OUTPUT_STRIDE_PX**2
+    return visible_area_px >= min(0.5 * box_area * photo_area_px, 0.3 * CROP_SIDE_PX**2)
+
+
+class DefectDataset(Dataset[tuple[Pixels, CellLabels]]):
+    def __init__(
+        self, photos: Sequence[Photo], source_weights: dict[str, float], crop_count: int, seed: int
+    ) -> None:
+        self.photos = photos
+        with ThreadPoolExecutor() as executor:
+            self.images = list(executor.map(lambda photo: load_pixels(photo, "L"), photos))
+        self.backgrounds = [
+            image for photo, image in zip(photos, self.images, strict=True) if photo.view == "other"
+        ]
+        self.seed = seed
+        self.photo_indices = np.random.default_rng(seed).choice(
+            len(photos), crop_count, p=compute_sampling_probabilities(photos, source_weights)
+        )
+
+    def __len__(self) -> int:
+        return len(self.photo_indices)
+
+    def __getitem__(self, index: int) -> tuple[Pixels, CellLabels]:
+        rng = np.random.default_rng((self.seed, index))
+        photo = self.photos[self.photo_indices[index]]
+        pixels = self.images[self.photo_indices[index]]
+
+        native_side_px = math.sqrt(pixels.size)
+        scale = sample_scaled_side(photo, native_side_px, rng) / native_side_px
+        stretch = sample_log_uniform(rng, 0.85, 1.18)
+        width = round(pixels.shape[1] * scale * stretch)
+        height = round(pixels.shape[0] * scale / stretch)
+        image = resize_pixels(pixels, width, height)
+
+        crop, labels = self.crop_photo(photo, image, rng)
+        if not is_defect_in_crop(photo, labels[: len(DEFECTS)], image.size):
+            labels[labels == POSITIVE] = UNLABELLED
+        # Photos that were enlarged are already soft; the others are degraded to match them.
+        min_resolution_factor = min(1, (0.75 if photo.label == "cracked" else 0.35) * max(scale, 1))
+        return augment_crop(crop, min_resolution_factor, rng)[np.newaxis], labels
+
+    def crop_photo(
+        self, photo: Photo, image: Pixels, rng: Generator
+    ) -> tuple[FloatImage, CellLabels]:
+        """Fills the area outside the photo with its reflection or with a tyre-free background."""
+        height, width = image.shape
+        transform = sample_crop_transform(photo, width, height, rng)
+        cell_x, cell_y = (
+            (indices + 0.5) * OUTPUT_STRIDE_PX
+            for indices in create_coordinate_grid((CELL_COUNT, CELL_COUNT))
+        )
+        x = (transform[0, 0] * cell_x + transform[0, 1] * cell_y + transform[0, 2]) / width
+        y = (transform[1, 0] * cell_x + transform[1, 1] * cell_y + transform[1, 2]) / height
+        labels = label_cells(photo, reflect_into_unit_interval(x), reflect_into_unit_interval(y))
+
+        crop = np.zeros((CROP_SIDE_PX, CROP_SIDE_PX), np.uint8)
+        border_mode = cv2.BORDER_REFLECT
+        if rng.random() < 0.5:
+            background = self.backgrounds[rng.integers(len(self.backgrounds))]
+            cv2.convertScaleAbs(cv2.resize(background, crop.shape), crop, rng.uniform(0.1, 1.2))
+            border_mode = cv2.BORDER_TRANSPARENT
+            labels[:, (x < 0) | (x > 1) | (y < 0) | (y > 1)] = NEGATIVE
+        flags = cv2.INTER_LINEAR | cv2.WARP_INVERSE_MAP
+        cv2.warpAffine(image, transform, crop.shape, crop, flags, border_mode)
+        return convert_to_float(crop), labels

@@ -1,0 +1,110 @@
+"""Random scenes of sound, worn and bulging tyres, framed as the app's three photos are."""
+
+import math
+from dataclasses import replace
+
+import numpy as np
+from numpy.random import Generator
+
+from training.condition.imaging import FloatImage, as_float_image
+from training.condition.synthesis.tread_patterns import NEW_TREAD_DEPTH, generate_worn_tread_map
+from training.rendering.random_scene import sample_scene
+from training.rendering.random_wheel import sample_log_uniform
+from training.rendering.scene import Camera, Scene, Vector3
+
+
+def aim_camera(
+    target: Vector3, azimuth: float, elevation: float, half_extent: float, rng: Generator
+) -> Camera:
+    """Frames `half_extent` metres on each side of `target`. Azimuth 0 faces the car's side."""
+    half_field_tangent = rng.uniform(0.25, 0.55)
+    distance = half_extent / half_field_tangent
+    position = (
+        target[0] + distance * math.sin(azimuth) * math.cos(elevation),
+        target[1] + distance * math.sin(elevation),
+        target[2] + distance * math.cos(azimuth) * math.cos(elevation),
+    )
+    return Camera(position, target, half_field_tangent, roll=rng.normal(0, 0.1))
+
+
+def sample_wear_profile(is_worn: bool, rng: Generator) -> FloatImage:
+    if not is_worn:
+        return as_float_image(rng.uniform(-0.002, 0.0032) + rng.normal(0, 0.0002, 5))
+    even, centre, shoulder = [1, 1, 1, 1, 1], [0.75, 1, 1.05, 1, 0.75], [1.15, 1.1, 1, 0.85, 0.7]
+    shape = np.array([even, even, centre, shoulder, shoulder[::-1]])[rng.integers(5)]
+    return as_float_image(rng.uniform(0.0063, 0.0077) * shape)
+
+
+def sample_tread_scene(is_worn: bool, rng: Generator) -> Scene:
+    scene = sample_scene(rng, 384)
+    has_cords = is_worn and rng.random() < 0.2
+    tyre = replace(
+        scene.tyre,
+        deflection=rng.uniform(0.005, 0.018),
+        slot_depth=NEW_TREAD_DEPTH,
+        tread_dust=rng.uniform(0.02, 1),
+        cord_exposure=rng.uniform(0.9, 1.2) if has_cords else 0,
+    )
+    steering = rng.uniform(0.5, 1.1)
+    elevation = rng.uniform(0, 0.65)
+    reach = tyre.outer_radius * math.cos(0.6 * elevation)
+    height = tyre.outer_radius * math.sin(0.6 * elevation)
+    target = (reach * math.cos(steering), height, reach * math.sin(steering) + rng.normal(0, 0.02))
+    azimuth = math.pi / 2 - steering - rng.triangular(-0.15, 0.05, 0.75)
+    return replace(
+        scene,
+        tyre=tyre,
+        body=replace(scene.body, is_present=rng.random() < 0.75, arch_centre=(0, 0.03)),
+        ground=replace(scene.ground, verge_z=100),
+        tread_map=generate_worn_tread_map(tyre, sample_wear_profile(is_worn, rng), rng),
+        steering_angle=-steering,
+        camera=aim_camera(target, azimuth, elevation, sample_log_uniform(rng, 0.08, 0.3), rng),
+    )
+
+
+def sample_side_scene(has_bulge: bool, map_resolution: int, rng: Generator) -> Scene:
+    """`blister_centre` is set on sound tyres too, so that both labels are framed alike."""
+    scene = sample_scene(rng, map_resolution)
+    sidewall_height = scene.tyre.outer_radius - scene.tyre.rim_radius
+    radius = scene.tyre.rim_radius + rng.uniform(0.35, 0.65) * sidewall_height
+    angle = rng.uniform(-2.4, 2.4)
+    size = rng.uniform(0.018, 0.04)
+    tyre = replace(
+        scene.tyre,
+        slot_depth=NEW_TREAD_DEPTH,
+        blister_height=size * rng.uniform(0.35, 0.65) if has_bulge else 0,
+        blister_centre=(radius * math.sin(angle), radius * math.cos(angle)),
+        blister_size=(size, min(size * rng.uniform(0.8, 1.5), 0.4 * sidewall_height)),
+    )
+    return replace(
+        scene,
+        tyre=tyre,
+        body=replace(scene.body, arch_centre=(0, 0.01)),
+        tread_map=generate_worn_tread_map(tyre, sample_wear_profile(False, rng), rng),
+        steering_angle=0,
+    )
+
+
+def sample_sidewall_scene(has_bulge: bool, rng: Generator) -> Scene:
+    scene = sample_side_scene(has_bulge, 800, rng)
+    half_extent = sample_log_uniform(rng, 0.08, 0.22)
+    x, y = scene.tyre.blister_centre + rng.uniform(-0.35, 0.35, 2) * half_extent
+    target = (x, y, scene.tyre.half_width)
+    camera = aim_camera(target, rng.uniform(-0.8, 0.8), rng.uniform(0, 0.7), half_extent, rng)
+    return replace(scene, camera=camera)
+
+
+def sample_wheel_scene(has_bulge: bool, rng: Generator) -> Scene:
+    scene = sample_side_scene(has_bulge, 448, rng)
+    target = (rng.normal(0, 0.03), rng.normal(0, 0.03), scene.tyre.half_width)
+    half_extent = scene.tyre.outer_radius * rng.triangular(0.9, 1.05, 1.9)
+    camera = aim_camera(target, rng.triangular(-1, 0, 1), rng.uniform(0, 0.55), half_extent, rng)
+    return replace(scene, camera=camera)
+
+
+def sample_bodywork_scene(_has_defect: bool, rng: Generator) -> Scene:
+    """Aims beside the wheel, at the car's panels or at the ground."""
+    target = (rng.choice([-1, 1]) * rng.uniform(0.7, 1.2), rng.uniform(-0.3, 0.7), 0.1)
+    half_extent = rng.uniform(0.15, 0.45)
+    camera = aim_camera(target, rng.normal(0, 0.4), rng.uniform(0, 0.9), half_extent, rng)
+    return replace(sample_scene(rng, 320), camera=camera)
