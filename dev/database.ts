@@ -2,6 +2,8 @@ import { userInfo } from 'node:os';
 
 import pg from 'pg';
 
+import { OperatorError } from '@/lib/process/operator-error';
+
 const INVALID_CATALOG_NAME = '3D000';
 const SOCKET_DIRECTORY = process.platform === 'linux' ? '/var/run/postgresql' : '/tmp';
 
@@ -25,7 +27,7 @@ export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-export class DatabaseConnectionError extends Error {
+export class DatabaseConnectionError extends OperatorError {
   constructor(cause: unknown) {
     const rootCause: unknown = cause instanceof AggregateError ? cause.errors[0] : cause;
     super(
