@@ -63,7 +63,7 @@ function serialisePhotos(rows: PhotoRow[]): Photo[] {
     }));
 }
 
-function serialiseMarkings(row: TyreMarkingsRow, now: Date): TyreMarkings {
+export function serialiseMarkings(row: TyreMarkingsRow, now: Date): TyreMarkings {
   const dotWeekYear = row.typedDotWeekYear ?? row.dotWeekYear;
   return {
     brand: row.typedBrand ?? row.brand,

@@ -4,7 +4,7 @@ import { computeTyreStatus, selectTyreInspections } from '@treadlight/domain/tyr
 import type { PositionStatus, Vehicle } from '@treadlight/domain/vehicle';
 
 import type { Transaction } from '../db/database';
-import { findRecentInspections, type VehicleTimeline } from './recent-inspections';
+import { findStatusInspections, type VehicleTimeline } from './recent-inspections';
 import { loadConfirmations, selectChangeRows, serialiseChange } from './record-queries';
 
 /** Maps each vehicle id to the status of the tyre that is fitted at each position now. */
@@ -13,7 +13,7 @@ export async function loadPositionStatuses(
   vehicleIds: string[],
 ): Promise<Map<string, Vehicle['positions']>> {
   const timelines = await loadFittedTimelines(transaction, vehicleIds);
-  const inspections = await findRecentInspections(transaction, timelines, 1);
+  const inspections = await findStatusInspections(transaction, timelines);
   const confirmations = await loadConfirmations(transaction, vehicleIds);
 
   function buildPositions(vehicleId: string): Vehicle['positions'] {

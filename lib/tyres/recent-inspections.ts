@@ -1,25 +1,62 @@
 import type { Inspection } from '@treadlight/domain/inspection';
 import type { TyreTimeline } from '@treadlight/domain/tyres/fitment';
-import { sql, type SQL } from 'drizzle-orm';
+import {
+  MARKING_WINDOW_SIZE,
+  type InspectionMarkings,
+} from '@treadlight/domain/tyres/marking-comparison';
+import { eq, sql, type SQL } from 'drizzle-orm';
 
 import type { Transaction } from '../db/database';
 import { inspections } from '../db/schema/inspections';
+import { tyreMarkings } from '../db/schema/tyre-markings';
 import { findInspections } from '../inspections/inspection-queries';
+import { serialiseMarkings } from '../inspections/serialise-inspection';
 
 export interface VehicleTimeline extends TyreTimeline {
   vehicleId: string;
 }
 
-/**
- * Loads, for each tyre, its newest inspection, its newest `seek_professional` and its newest
- * `doneCount` in status `done`. Each takes one index probe a fitment, however long the history is.
- */
-export function findRecentInspections(
+const IS_DONE = sql`history.status = 'done'`;
+const IS_WARNING = sql`history.overall = 'seek_professional'`;
+
+/** Loads each tyre's newest, newest `done` and newest `seek_professional` inspection. */
+export function findStatusInspections(
   transaction: Transaction,
   timelines: readonly VehicleTimeline[],
-  doneCount: number,
 ): Promise<Inspection[]> {
-  const fitments = timelines.flatMap(({ id, vehicleId, fitments }) =>
+  const idQueries = [sql`true`, IS_DONE, IS_WARNING].map((condition) =>
+    buildNewestIdsQuery(condition, 1),
+  );
+  return findInspections(transaction, buildIdCondition(timelines, idQueries));
+}
+
+/** Loads the markings of each tyre's newest `MARKING_WINDOW_SIZE` done inspections. */
+export async function findRecentMarkings(
+  transaction: Transaction,
+  timelines: readonly VehicleTimeline[],
+): Promise<InspectionMarkings[]> {
+  const rows = await transaction
+    .select({
+      id: inspections.id,
+      position: inspections.position,
+      capturedAt: inspections.capturedAt,
+      markings: tyreMarkings,
+    })
+    .from(inspections)
+    .leftJoin(tyreMarkings, eq(tyreMarkings.inspectionId, inspections.id))
+    .where(buildIdCondition(timelines, [buildNewestIdsQuery(IS_DONE, MARKING_WINDOW_SIZE)]));
+
+  const now = new Date();
+  return rows.map((row) => ({
+    ...row,
+    capturedAt: row.capturedAt.toISOString(),
+    markings: row.markings && serialiseMarkings(row.markings, now),
+  }));
+}
+
+/** Matches the ids from `idQueries`, which read the fitments of `timelines` as the table `fitment`. */
+function buildIdCondition(timelines: readonly VehicleTimeline[], idQueries: SQL[]): SQL {
+  const fitmentRows = timelines.flatMap(({ id, vehicleId, fitments }) =>
     fitments.map(({ position, startsAt, endsAt }) => ({
       tyre_id: id,
       vehicle_id: vehicleId,
@@ -28,17 +65,16 @@ export function findRecentInspections(
       ends_at: endsAt ?? 'infinity',
     })),
   );
-  const inspectionIds = sql`
+  return sql`${inspections.id} = any(array(
     with fitment as (
-      select * from jsonb_to_recordset(${JSON.stringify(fitments)}::jsonb)
+      select * from jsonb_to_recordset(${JSON.stringify(fitmentRows)}::jsonb)
         as (tyre_id text, vehicle_id uuid, position text, starts_at timestamptz, ends_at timestamptz)
     )
-    ${buildNewestIdsQuery(sql`true`, 1)}
-    union all ${buildNewestIdsQuery(sql`history.overall = 'seek_professional'`, 1)}
-    union all ${buildNewestIdsQuery(sql`history.status = 'done'`, doneCount)}`;
-  return findInspections(transaction, sql`${inspections.id} = any(array(${inspectionIds}))`);
+    ${sql.join(idQueries, sql` union all `)}
+  ))`;
 }
 
+/** Takes one index probe a fitment, however many inspections the vehicle has. */
 function buildNewestIdsQuery(condition: SQL, limitPerTyre: number): SQL {
   return sql`
     select id from (

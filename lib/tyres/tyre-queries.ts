@@ -2,7 +2,6 @@ import type { Inspection } from '@treadlight/domain/inspection';
 import type { Page } from '@treadlight/domain/page';
 import { buildVehicleTyres } from '@treadlight/domain/tyres/build-vehicle-tyres';
 import { replayChanges, type Fitment } from '@treadlight/domain/tyres/fitment';
-import { MARKING_WINDOW_SIZE } from '@treadlight/domain/tyres/marking-comparison';
 import type { VehicleTyres } from '@treadlight/domain/tyres/tyre';
 import { and, eq, gte, lt, or, type SQL } from 'drizzle-orm';
 
@@ -13,7 +12,7 @@ import { loadInspectionPage } from '../inspections/inspection-queries';
 import { loadEntitlement } from '../plans/entitlement';
 import { createNotFoundError } from '../problem-error';
 import { loadVehicleAccess } from '../vehicles/vehicle-access';
-import { findRecentInspections } from './recent-inspections';
+import { findRecentMarkings, findStatusInspections } from './recent-inspections';
 import { loadChanges, loadTyreRecords } from './record-queries';
 
 interface TyreHistoryQuery {
@@ -29,12 +28,10 @@ export async function loadVehicleTyres(
 ): Promise<VehicleTyres> {
   const records = await loadTyreRecords(transaction, vehicleId);
   const { timelines } = replayChanges(vehicleId, records.changes);
-  const recentInspections = await findRecentInspections(
-    transaction,
-    timelines.map((timeline) => ({ ...timeline, vehicleId })),
-    MARKING_WINDOW_SIZE,
-  );
-  return buildVehicleTyres(vehicleId, records, recentInspections);
+  const vehicleTimelines = timelines.map((timeline) => ({ ...timeline, vehicleId }));
+  const statusInspections = await findStatusInspections(transaction, vehicleTimelines);
+  const recentMarkings = await findRecentMarkings(transaction, vehicleTimelines);
+  return buildVehicleTyres(vehicleId, records, statusInspections, recentMarkings);
 }
 
 export function getVehicleTyres(context: UserDatabase, vehicleId: string): Promise<VehicleTyres> {

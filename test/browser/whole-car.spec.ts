@@ -1,8 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
-import { extractText } from 'unpdf';
-
 import { buildAnalysisResult } from '../stand-ins/stub-results';
+import { extractPdfPages } from '../support/pdf-text';
 import type { AppPage } from './support/app-page';
 import { expect, test } from './support/fixtures';
 import { answerChecklistItem, getGroup, selectRadio } from './support/tyre-steps';
@@ -82,8 +81,8 @@ test('a used-car buyer: checks made offline reach the report once the network re
     await expect(getGroup(page, 'Car summary')).toContainText('2 of 4 checked');
     const download = page.waitForEvent('download');
     await app.getButton('Share car report').click();
-    const pdfBytes = new Uint8Array(await readFile(await (await download).path()));
-    const { text } = await extractText(pdfBytes, { mergePages: true });
+    const pdfPath = await (await download).path();
+    const text = (await extractPdfPages(await readFile(pdfPath))).join(' ');
 
     expect(text).toMatch(/Blue Škoda/i);
     expect(text).toContain('at least ten years old');

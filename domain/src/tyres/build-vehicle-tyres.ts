@@ -2,7 +2,12 @@ import type { Inspection } from '../inspection';
 import type { Confirmation } from './confirmation';
 import { replayChanges, sortChanges, type TyreTimeline } from './fitment';
 import { applyManualRecords, type ManualRecords } from './manual-records';
-import { findIdentityQuestion, MARKING_WINDOW_SIZE, mergeMarkings } from './marking-comparison';
+import {
+  findIdentityQuestion,
+  MARKING_WINDOW_SIZE,
+  mergeMarkings,
+  type InspectionMarkings,
+} from './marking-comparison';
 import type { Tyre, VehicleTyres } from './tyre';
 import type { TyreChange } from './tyre-change';
 import { computeTyreStatus, findWarningConfirmation, selectTyreInspections } from './tyre-status';
@@ -21,37 +26,39 @@ export const EMPTY_TYRE_RECORDS: TyreRecords = {
 };
 
 /**
- * `inspections` may be all of the vehicle's, but for each tyre only these affect the result: the
- * newest, the newest `seek_professional` and the newest `MARKING_WINDOW_SIZE` in status `done`.
+ * For each tyre, `inspections` must hold at least its newest, newest `done` and newest
+ * `seek_professional`, and `doneInspections` at least its newest `MARKING_WINDOW_SIZE`.
  */
 export function buildVehicleTyres(
   vehicleId: string,
   records: TyreRecords,
   inspections: readonly Inspection[],
+  doneInspections: readonly InspectionMarkings[] = inspections.filter(isDone),
 ): VehicleTyres {
-  const { timelines } = replayChanges(vehicleId, records.changes);
-  const tyres = timelines.map((timeline) =>
-    buildTyre(timeline, selectTyreInspections(timeline, inspections), records.confirmations),
-  );
+  const { confirmations } = records;
+
+  function buildTyre(timeline: TyreTimeline): Tyre {
+    const tyreInspections = selectTyreInspections(timeline, inspections);
+    const markingWindow = selectTyreInspections(timeline, doneInspections).slice(
+      0,
+      MARKING_WINDOW_SIZE,
+    );
+    return {
+      ...timeline,
+      ...computeTyreStatus(tyreInspections, confirmations),
+      markings: mergeMarkings(markingWindow),
+      identityQuestion: findIdentityQuestion(markingWindow, confirmations),
+      warningConfirmation: findWarningConfirmation(tyreInspections, confirmations),
+      depthReadings: [],
+      checklist: {},
+    };
+  }
+
+  const tyres = replayChanges(vehicleId, records.changes).timelines.map(buildTyre);
   const changes = sortChanges(records.changes);
   return applyManualRecords({ vehicleId, tyres, changes, spare: null }, records);
 }
 
-function buildTyre(
-  timeline: TyreTimeline,
-  tyreInspections: readonly Inspection[],
-  confirmations: readonly Confirmation[],
-): Tyre {
-  const recentInspections = tyreInspections
-    .filter(({ status }) => status === 'done')
-    .slice(0, MARKING_WINDOW_SIZE);
-  return {
-    ...timeline,
-    ...computeTyreStatus(tyreInspections, confirmations),
-    markings: mergeMarkings(recentInspections),
-    identityQuestion: findIdentityQuestion(recentInspections, confirmations),
-    warningConfirmation: findWarningConfirmation(tyreInspections, confirmations),
-    depthReadings: [],
-    checklist: {},
-  };
+function isDone({ status }: Inspection): boolean {
+  return status === 'done';
 }

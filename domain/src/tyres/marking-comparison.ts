@@ -15,6 +15,11 @@ import { findConfirmation, type Confirmation } from './confirmation';
 /** The number of a tyre's newest done inspections whose markings are merged and compared. */
 export const MARKING_WINDOW_SIZE = 6;
 
+/** The part of a done inspection that the marking rules read. */
+export interface InspectionMarkings extends Pick<Inspection, 'id' | 'position' | 'capturedAt'> {
+  markings: MarkingValues | null;
+}
+
 const markingDifferenceSchema = z.object({
   field: markingFieldSchema,
   previousValue: z.string(),
@@ -61,7 +66,7 @@ export function listMarkingDifferences(
 }
 
 /** Takes each field's newest non-null value. `inspections` are newest first. */
-export function mergeMarkings(inspections: readonly Inspection[]): MarkingValues {
+export function mergeMarkings(inspections: readonly InspectionMarkings[]): MarkingValues {
   const merged = { ...EMPTY_MARKING_VALUES };
   for (const { markings } of inspections) {
     for (const field of MARKING_FIELDS) merged[field] ??= markings?.[field] ?? null;
@@ -71,7 +76,7 @@ export function mergeMarkings(inspections: readonly Inspection[]): MarkingValues
 
 /** Returns the newest unresolved contradiction. `doneInspections` are one tyre's, newest first. */
 export function findIdentityQuestion(
-  doneInspections: readonly Inspection[],
+  doneInspections: readonly InspectionMarkings[],
   confirmations: readonly Confirmation[],
 ): IdentityQuestion | null {
   for (const [index, { id, position, capturedAt, markings }] of doneInspections.entries()) {

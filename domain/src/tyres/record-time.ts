@@ -16,7 +16,8 @@ export const recordTimeSchema = z.iso
   .refine((time) => Date.parse(time) >= Date.UTC(MIN_RECORD_YEAR, 0, 1), DATE_MESSAGES.tooEarly)
   .refine((time) => Date.parse(time) <= Date.now() + MAX_CLOCK_SKEW_MS, DATE_MESSAGES.future);
 
-/** Orders ISO timestamps from oldest to newest. */
+/** Orders timestamps oldest first. Both must be in the fixed-width format of `toISOString`. */
 export function compareTimes(first: string, second: string): number {
-  return Date.parse(first) - Date.parse(second);
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
 }

@@ -5,10 +5,9 @@ import { wasFittedAt, type TyreTimeline } from './fitment';
 import { compareTimes } from './record-time';
 
 /** Selects one tyre's inspections, newest first, from `inspections` of its vehicle. */
-export function selectTyreInspections(
-  tyre: Pick<TyreTimeline, 'fitments'>,
-  inspections: readonly Inspection[],
-): Inspection[] {
+export function selectTyreInspections<
+  Item extends Pick<Inspection, 'id' | 'position' | 'capturedAt'>,
+>(tyre: Pick<TyreTimeline, 'fitments'>, inspections: readonly Item[]): Item[] {
   return inspections
     .filter(({ position, capturedAt }) => wasFittedAt(tyre, position, capturedAt))
     .sort(

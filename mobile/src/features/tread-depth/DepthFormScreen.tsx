@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { isPositionUnlocked } from '@treadlight/domain/plan';
 import type { DepthUnit } from '@treadlight/domain/tyres/depth';
 import { depthFormSchema } from '@treadlight/domain/tyres/depth-reading';
 import { formatLocalDay, resolveMeasurementTarget } from '@treadlight/domain/tyres/record-day';
@@ -31,7 +32,7 @@ export function DepthFormScreen() {
   return <TyreLoader>{(loaded) => <DepthForm {...loaded} />}</TyreLoader>;
 }
 
-function DepthForm({ vehicle, vehicleTyres, tyre }: LoadedTyre) {
+function DepthForm({ vehicle, entitlement, vehicleTyres, tyre }: LoadedTyre) {
   const today = formatLocalDay(useNow());
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(depthFormSchema),
@@ -47,6 +48,10 @@ function DepthForm({ vehicle, vehicleTyres, tyre }: LoadedTyre) {
     const target = resolveMeasurementTarget(tyre.fitments, measuredOn, new Date());
     if (!target) {
       setError('day', { message: "This tyre wasn't on the car that day." });
+      return;
+    }
+    if (!isPositionUnlocked(entitlement.plan, target.position)) {
+      setError('day', { message: 'This tyre was at the rear that day, which needs Premium.' });
       return;
     }
     saveReading.mutate(
