@@ -27,9 +27,7 @@ export async function withStoredPhotos<Result>(
   runQueries: (transaction: Transaction, storedPhotos: StoredPhoto[]) => Promise<Result>,
 ): Promise<Result> {
   const normalisedPhotos = await Promise.all(uploadedPhotos.map(normalisePhoto));
-  const storedPhotos = await Promise.all(
-    normalisedPhotos.map((photo) => storePhoto(context, photo)),
-  );
+  const storedPhotos = await storePhotos(context, normalisedPhotos);
   const storageIds = storedPhotos.map(({ storageId }) => storageId);
   try {
     return await withUserTransaction(context, (transaction) =>
@@ -64,17 +62,29 @@ export async function replacePhotos(
   await insertPhotos(transaction, inspectionId, storedPhotos);
 }
 
-async function storePhoto(
+async function storePhotos(
   { database, photoStore }: StorageContext,
-  { variants, ...photo }: NormalisedPhoto,
-): Promise<StoredPhoto> {
-  const storageId = randomUUID();
+  normalisedPhotos: NormalisedPhoto[],
+): Promise<StoredPhoto[]> {
+  if (normalisedPhotos.length === 0) return [];
+  const pendingPhotos = normalisedPhotos.map((photo) => ({ ...photo, storageId: randomUUID() }));
+  const deleteAfter = addToDatabaseTime(UPLOAD_GRACE_PERIOD_MS);
   await database
     .insert(photoTombstones)
-    .values({ storageId, deleteAfter: addToDatabaseTime(UPLOAD_GRACE_PERIOD_MS) });
-  const writes = PHOTO_VARIANTS.map((variant) =>
-    photoStore.writePhoto(storageId, variant, variants[variant]),
+    .values(pendingPhotos.map(({ storageId }) => ({ storageId, deleteAfter })));
+
+  const writes = pendingPhotos.flatMap(({ storageId, variants }) =>
+    PHOTO_VARIANTS.map((variant) => photoStore.writePhoto(storageId, variant, variants[variant])),
   );
-  await Promise.all(writes).catch(throwPhotoStoreUnavailable);
-  return { ...photo, storageId };
+  // Waits for every write, so that none outlives a failed request.
+  const failedWrite = (await Promise.allSettled(writes)).find(
+    (write) => write.status === 'rejected',
+  );
+  if (failedWrite) throwPhotoStoreUnavailable(failedWrite.reason);
+  return pendingPhotos.map(({ step, storageId, width, height }) => ({
+    step,
+    storageId,
+    width,
+    height,
+  }));
 }

@@ -11,6 +11,7 @@ import { parseWorkerSettings } from '@/lib/settings/settings';
 import { buildAnalysisResult } from '../stand-ins/stub-results';
 import { startServerProcess } from '../support/server-process';
 import type { TestBackend } from '../support/test-backend';
+import type { TestUser } from '../support/test-user';
 import { waitUntil } from '../support/wait-until';
 import { expireDeadline, setScansUsed, startPausedAnalysis } from './backend-state';
 import { createBackendTest } from './fixtures';
@@ -41,6 +42,16 @@ async function loadStoredInspection({ database }: TestBackend, inspectionId: str
   return row;
 }
 
+async function submitOverdueInspection(
+  backend: TestBackend,
+  user: TestUser,
+  vehicleId: string,
+): Promise<string> {
+  const { body } = await user.submitInspection(vehicleId);
+  await expireDeadline(backend, body.id);
+  return body.id;
+}
+
 describe('with no worker', () => {
   test('an attempt has a deadline of 120 s', async ({ backend, user, vehicle }) => {
     const { body } = await user.submitInspection(vehicle.id);
@@ -53,9 +64,8 @@ describe('with no worker', () => {
     user,
     vehicle,
   }) => {
-    const { body } = await user.submitInspection(vehicle.id);
-    await expireDeadline(backend, body.id);
-    expect(await user.getInspection(body.id)).toMatchObject({
+    const inspectionId = await submitOverdueInspection(backend, user, vehicle.id);
+    expect(await user.getInspection(inspectionId)).toMatchObject({
       status: 'failed',
       errorCode: 'timeout',
     });
@@ -66,16 +76,14 @@ describe('with no worker', () => {
     user,
     vehicle,
   }) => {
-    const { body } = await user.submitInspection(vehicle.id);
-    await expireDeadline(backend, body.id);
+    const inspectionId = await submitOverdueInspection(backend, user, vehicle.id);
     const { body: page } = await user.get('/vehicles');
     expect(page.items[0].positions.FL.unfinishedInspection.errorCode).toBe('timeout');
   });
 
   test('an overdue inspection releases its reserved scan', async ({ backend, user, vehicle }) => {
     await setScansUsed(backend, user, 2);
-    const { body } = await user.submitInspection(vehicle.id);
-    await expireDeadline(backend, body.id);
+    const inspectionId = await submitOverdueInspection(backend, user, vehicle.id);
     expect((await user.submitInspection(vehicle.id)).status).toBe(201);
   });
 });
@@ -85,11 +93,10 @@ test('a worker times out an overdue inspection without analysing it', async ({
   user,
   vehicle,
 }) => {
-  const { body } = await user.submitInspection(vehicle.id);
-  await expireDeadline(backend, body.id);
+  const inspectionId = await submitOverdueInspection(backend, user, vehicle.id);
   await runWorkerDuringTest(backend);
   await waitUntil(
-    async () => (await loadStoredInspection(backend, body.id)).error_code === 'timeout',
+    async () => (await loadStoredInspection(backend, inspectionId)).error_code === 'timeout',
   );
   expect(backend.analyser.calls).toEqual([]);
 });
