@@ -4,6 +4,13 @@ export interface Point {
   y: number;
 }
 
+export interface Rectangle {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
 export interface Ellipse {
   centerX: number;
   centerY: number;
@@ -43,5 +50,25 @@ export function getEllipsePoint(ellipse: Ellipse, angleRadians: number): Point {
   return {
     x: ellipse.centerX + localX * cosine - localY * sine,
     y: ellipse.centerY + localX * sine + localY * cosine,
+  };
+}
+
+/** Returns the bounding box of `ellipse` scaled by `scale`, in whole pixels inside `image`. */
+export function getEllipseBounds(
+  { centerX, centerY, radiusX, radiusY, rotationRadians }: Ellipse,
+  image: { width: number; height: number },
+  scale = 1,
+): Rectangle {
+  const cosine = Math.cos(rotationRadians);
+  const sine = Math.sin(rotationRadians);
+  const halfWidth = scale * Math.hypot(radiusX * cosine, radiusY * sine);
+  const halfHeight = scale * Math.hypot(radiusX * sine, radiusY * cosine);
+  const left = Math.max(Math.round(centerX - halfWidth), 0);
+  const top = Math.max(Math.round(centerY - halfHeight), 0);
+  return {
+    left,
+    top,
+    width: Math.min(Math.round(centerX + halfWidth), image.width) - left,
+    height: Math.min(Math.round(centerY + halfHeight), image.height) - top,
   };
 }

@@ -76,14 +76,14 @@ def sample_lighting(random: Generator) -> Lighting:
     azimuth = random.normal(0, 1.4)
     elevation = random.uniform(0.15, 1.35)
     is_sunny = random.random() < 0.45
-    strength = (1.5, 8) if is_sunny else (0.1, 1.5)
+    min_strength, max_strength = (1.5, 8) if is_sunny else (0.1, 1.5)
     return Lighting(
         sun_direction=(
             math.sin(azimuth) * math.cos(elevation),
             math.sin(elevation),
             math.cos(azimuth) * math.cos(elevation),
         ),
-        sun_colour=sample_grey(random, *strength, warmth=0.1),
+        sun_colour=sample_grey(random, min_strength, max_strength, warmth=0.1),
         sun_spread=0.02 if is_sunny else random.uniform(0.1, 0.5),
         sky_colour=sample_grey(random, 0.9, 1.1, warmth=-0.16 if is_sunny else -0.04),
         skyline_height=random.uniform(0.02, 0.55),

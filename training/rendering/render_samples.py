@@ -20,7 +20,7 @@ JPEG_QUALITY = 80
 STEERING_ANGLE = 1.0
 
 DAYLIGHT = Lighting((-0.35, 0.6, 0.7), (1.5, 1.48, 1.45), 0.1, sky_colour=(0.92, 1.02, 1.22))
-WHEEL_CAMERA = Camera((-0.1, 0.17, 1.3), (0, 0.02, 0.1), half_field_tangent=0.405)
+WHEEL_CAMERA = Camera((-0.1, 0.17, 1.3), (-0.005, 0.02, 0.1), half_field_tangent=0.4)
 SIDEWALL_CAMERA = Camera((0.01, 0.25, 0.56), (0, 0.245, 0.1), half_field_tangent=0.35, roll=0.06)
 TREAD_CAMERA = Camera(
     position=(
@@ -119,7 +119,7 @@ def compose_views(scene: Scene) -> dict[str, Scene]:
 
 def render_picture(renderer: Renderer, scene: Scene, pass_count: int) -> Image.Image:
     radiance = renderer.render_scene(scene, pass_count).radiance
-    picture = Image.fromarray(apply_camera_response(radiance, mean_level=0.39, contrast=0.5))
+    picture = Image.fromarray(apply_camera_response(radiance, mean_level=0.37, contrast=0.55))
     return picture.filter(ImageFilter.UnsharpMask(radius=1.5, percent=50, threshold=2))
 
 

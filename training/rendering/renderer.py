@@ -27,7 +27,8 @@ class Rendering:
 class Renderer:
     def __init__(self, width: int, height: int) -> None:
         self._width, self._height = width, height
-        self._context = moderngl.create_context(require=430, standalone=True, backend="egl")
+        # moderngl's stubs give its keyword settings the wrong type.
+        self._context = moderngl.create_context(430, standalone=True, backend="egl")  # type: ignore[arg-type]
         sources = [
             "#version 430",
             f"const float TREAD_TILE_COUNT = {TREAD_TILE_COUNT};",

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from training.rendering.drawing import compute_signed_distance, fill_polygon
+from training.rendering.drawing import blur_image, compute_signed_distance, fill_polygon
 from training.rendering.scene import ByteImage, FloatImage
 
 
@@ -103,5 +103,7 @@ def generate_rim_map(design: RimDesign, rim_radius: float, resolution: int) -> F
         height += 0.005 * bolt - 0.009 * recess
         shade += 0.95 * recess - 0.5 * bolt
 
-    distance = compute_signed_distance(metal, pixel_size)
+    # Smoothing removes raster steps and the profile's knots, which reflections would reveal.
+    distance = blur_image(compute_signed_distance(metal, pixel_size), resolution / 350)
+    height = blur_image(height, resolution / 400)
     return np.dstack([distance, height, cap, np.clip(shade, 0, 1)]).astype(np.float32)

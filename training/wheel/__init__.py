@@ -1,0 +1,1 @@
+"""Trains the network that segments a wheel and estimates how far its tyre is compressed."""
