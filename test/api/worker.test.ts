@@ -76,14 +76,14 @@ describe('with no worker', () => {
     user,
     vehicle,
   }) => {
-    const inspectionId = await submitOverdueInspection(backend, user, vehicle.id);
+    await submitOverdueInspection(backend, user, vehicle.id);
     const { body: page } = await user.get('/vehicles');
     expect(page.items[0].positions.FL.unfinishedInspection.errorCode).toBe('timeout');
   });
 
   test('an overdue inspection releases its reserved scan', async ({ backend, user, vehicle }) => {
     await setScansUsed(backend, user, 2);
-    const inspectionId = await submitOverdueInspection(backend, user, vehicle.id);
+    await submitOverdueInspection(backend, user, vehicle.id);
     expect((await user.submitInspection(vehicle.id)).status).toBe(201);
   });
 });
