@@ -3,7 +3,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import { extractImages } from 'unpdf';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
-import { getSuccessBody } from '@/test/support/api-client';
+import { getSuccessBody } from '@/dev/api-client';
 import { extractPdfPages } from '@/test/support/pdf-text';
 import { startTestBackend, type TestBackend } from '@/test/support/test-backend';
 import type { TestUser } from '@/test/support/test-user';
