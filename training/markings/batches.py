@@ -1,0 +1,45 @@
+"""Renders training batches from sidewall reliefs."""
+
+from pathlib import Path
+
+import numpy as np
+import torch
+from PIL import Image
+from torch import Tensor
+
+from training.markings.camera import sample_close_up_camera, sample_strip_camera
+from training.markings.crops import extract_crops
+from training.markings.dataset import Sample
+from training.markings.detector_loss import DetectorTargets, build_detector_targets
+from training.markings.lighting import shade_relief, weather_surface
+from training.markings.sensor import capture_photos
+
+VIEWS_PER_CANVAS = 2
+
+
+def load_textures(atlas_path: Path, device: torch.device) -> Tensor:
+    """Returns the atlas's square tiles as standardised log luminance."""
+    atlas = torch.from_numpy(np.array(Image.open(atlas_path))).to(device)
+    tiles = (atlas.view(-1, 1, atlas.shape[1], atlas.shape[1]) + 10.0).log()
+    return (tiles - tiles.mean((2, 3), keepdim=True)) / (tiles.std((2, 3), keepdim=True) + 0.01)
+
+
+class BatchRenderer:
+    def __init__(self, data_directory: Path, device: torch.device) -> None:
+        self.rubber_textures = load_textures(data_directory / "rubber.jpg", device)
+        self.scene_textures = load_textures(data_directory / "scenes.jpg", device)
+
+    def render_surface(self, samples: Sample) -> Tensor:
+        return weather_surface(shade_relief(samples.relief), self.rubber_textures)
+
+    def render_photos(self, samples: Sample) -> tuple[Tensor, DetectorTargets]:
+        surface = self.render_surface(samples).repeat(VIEWS_PER_CANVAS, 1, 1, 1)
+        camera = sample_close_up_camera(surface)
+        targets = build_detector_targets(samples.lines.repeat(VIEWS_PER_CANVAS, 1, 1), camera)
+        return capture_photos(surface, camera, self.scene_textures), targets
+
+    def render_crops(self, samples: Sample) -> tuple[Tensor, Tensor]:
+        surface = self.render_surface(samples)
+        camera = sample_strip_camera(surface)
+        photos = capture_photos(surface, camera, self.scene_textures)
+        return extract_crops(photos, camera, samples.windows), samples.labels.flatten(0, 1)
