@@ -1,0 +1,102 @@
+import type { MarkingField } from '@treadlight/domain/analysis';
+import { findDotDate } from '@treadlight/domain/markings/dot-code';
+
+import { decodeBestPath, type FrameCosts } from './ctc-frames';
+import { type LexiconMatch, MAX_MATCH_COST, searchLexicon } from './lexicon-search';
+import {
+  BRAND_LEXICON,
+  DOT_LEXICON,
+  FOUR_DIGIT_LEXICON,
+  LOAD_SPEED_LEXICON,
+  SIZE_LEXICON,
+} from './lexicons';
+
+/** The candidate values in one reading of a line, with the cost of their context included. */
+export type FieldMatches = Record<MarkingField, LexiconMatch[]>;
+
+const PARTIAL_WORD_COST = 7;
+// Sizes and "DOT" are often moulded with no gap before the next code.
+const PARTIAL_CODE_COST = 3;
+const MAX_DOT_COST = 6;
+const ISOLATED_LOAD_SPEED_COST = 2.5;
+const OVAL_DATE_COST = 1;
+
+function getTextBefore(frames: FrameCosts[], match: LexiconMatch): string {
+  return decodeBestPath(frames.slice(0, match.startFrame));
+}
+
+function getTextAfter(frames: FrameCosts[], match: LexiconMatch): string {
+  // The match's last symbol can continue into the following frames.
+  const lastSymbol = decodeBestPath(frames.slice(match.endFrame - 1, match.endFrame));
+  return decodeBestPath(frames.slice(match.endFrame - 1)).slice(lastSymbol.length);
+}
+
+function computeLoadSpeedContextCost(frames: FrameCosts[], match: LexiconMatch) {
+  const textBefore = getTextBefore(frames, match);
+  if (/R ?[12]\d[ <(]+$/.test(textBefore)) return 0;
+  // Excludes parts of sizes and approval numbers, such as "65 R" in "65 R 15".
+  const isPartOfNumber =
+    /[\d/.-] ?$/.test(textBefore) || /^ ?[\d-]/.test(getTextAfter(frames, match));
+  return !isPartOfNumber && /\/|[THVWY]$/.test(match.value) ? ISOLATED_LOAD_SPEED_COST : Infinity;
+}
+
+/** Letters that no tyre identification number (TIN) contains are misread digits. */
+function replaceExcludedTinLetters(text: string): string {
+  return text.replace(/[GIOQSZ]/g, '0');
+}
+
+/** A date counts only as the last group of a TIN, which is recognised by "DOT" or by its oval. */
+function computeDateContextCost(frames: FrameCosts[], match: LexiconMatch, dot?: LexiconMatch) {
+  const textAfter = getTextAfter(frames, match);
+  if (/^[ <>]*\d{3}/.test(textAfter)) return Infinity;
+
+  if (dot && dot.cost <= MAX_DOT_COST && dot.endFrame <= match.startFrame) {
+    const symbols = replaceExcludedTinLetters(getTextAfter(frames.slice(0, match.startFrame), dot));
+    const tin = `DOT ${symbols} ${match.value} ${textAfter}`.replace(/[<>().+/-]/g, ' ');
+    if (findDotDate(tin, new Date()).status !== 'missing') return 0;
+  }
+  const textBefore = getTextBefore(frames, match);
+  const isInOval = /<[0-9A-Z ]*$/.test(textBefore) && /^ ?>/.test(textAfter);
+  const precedingSymbols = textBefore.replace(/.*DOT|[ <>]/g, '').slice(-8);
+  const followsTinGroups =
+    precedingSymbols.length >= 5 && /\d/.test(precedingSymbols) && /[A-Z]/.test(precedingSymbols);
+  return isInOval && followsTinGroups ? OVAL_DATE_COST : Infinity;
+}
+
+function addContextCosts(matches: LexiconMatch[], computeCost: (match: LexiconMatch) => number) {
+  return matches
+    .slice(0, 24)
+    .map((match) => ({ ...match, cost: match.cost + computeCost(match) }))
+    .filter((match) => match.cost < MAX_MATCH_COST);
+}
+
+function findLoadSpeedMatches(frames: FrameCosts[], size?: LexiconMatch): LexiconMatch[] {
+  if (!size) {
+    const matches = searchLexicon(frames, LOAD_SPEED_LEXICON, PARTIAL_WORD_COST);
+    return addContextCosts(matches, (match) => computeLoadSpeedContextCost(frames, match));
+  }
+  return searchLexicon(frames.slice(size.endFrame), LOAD_SPEED_LEXICON, PARTIAL_WORD_COST).map(
+    (match) => ({
+      ...match,
+      startFrame: size.endFrame + match.startFrame,
+      endFrame: size.endFrame + match.endFrame,
+    }),
+  );
+}
+
+function findDateMatches(frames: FrameCosts[]): LexiconMatch[] {
+  const [dot] = searchLexicon(frames, DOT_LEXICON, PARTIAL_CODE_COST);
+  const matches = searchLexicon(frames, FOUR_DIGIT_LEXICON, PARTIAL_WORD_COST);
+  return addContextCosts(matches, (match) => computeDateContextCost(frames, match, dot));
+}
+
+/** Scores every value that the marking grammar allows against the recogniser's output. */
+export function findFieldMatches(frames: FrameCosts[]): FieldMatches {
+  const sizes = searchLexicon(frames, SIZE_LEXICON, PARTIAL_CODE_COST);
+  return {
+    brand: searchLexicon(frames, BRAND_LEXICON, PARTIAL_WORD_COST),
+    sizeCode: sizes,
+    loadSpeed: findLoadSpeedMatches(frames, sizes[0]),
+    dotWeekYear: findDateMatches(frames),
+  };
+}

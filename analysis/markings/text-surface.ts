@@ -1,0 +1,72 @@
+import { computeWorkingSize, type GreyImage, resizeGreyImage } from '../grey-image';
+import { getEllipsePoint, type Point, type WheelGeometry } from '../wheel/wheel-geometry';
+import { sampleLuma } from './image-pyramid';
+
+/** A resampled view of a photo, in which text is detected and recognised. */
+export interface TextSurface {
+  image: GreyImage;
+  /** Whether all text runs from left to right. */
+  isUpright: boolean;
+  toPhotoPoint(point: Point): Point;
+}
+
+const CLOSE_UP_SIDE_PX = 1000;
+// Radial extent of the strip, where 0 is the rim and 1 is the tyre's outer edge.
+const INNER_FRACTION = -0.08;
+const OUTER_FRACTION = 1.08;
+// More than one turn, so that a line that the seam cuts also appears whole.
+const STRIP_ANGLE_RADIANS = 2.4 * Math.PI;
+const STRIP_WIDTH_PX = 5120;
+const MIN_STRIP_HEIGHT_PX = 128;
+const MAX_STRIP_HEIGHT_PX = 448;
+
+export async function createCloseUpSurface(photo: GreyImage): Promise<TextSurface> {
+  const image = await resizeGreyImage(photo, computeWorkingSize(photo, CLOSE_UP_SIDE_PX, 16));
+  return {
+    image,
+    isUpright: false,
+    toPhotoPoint: ({ x, y }) => ({
+      x: (x * photo.width) / image.width,
+      y: (y * photo.height) / image.height,
+    }),
+  };
+}
+
+function interpolatePoint(start: Point, end: Point, fraction: number): Point {
+  return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
+}
+
+/** Unwraps the sidewall clockwise into a strip with the tread at the top, so that text is upright. */
+export function unwrapSidewall(photo: GreyImage, { rim, tyre }: WheelGeometry): TextSurface {
+  const rimRadius = (rim.radiusX + rim.radiusY) / 2;
+  const tyreRadius = (tyre.radiusX + tyre.radiusY) / 2;
+  const width = STRIP_WIDTH_PX;
+  const scale = width / (STRIP_ANGLE_RADIANS * ((rimRadius + tyreRadius) / 2));
+  const radialExtent = OUTER_FRACTION - INNER_FRACTION;
+  const isotropicHeight = Math.round((tyreRadius - rimRadius) * radialExtent * scale);
+  const height = Math.max(MIN_STRIP_HEIGHT_PX, Math.min(isotropicHeight, MAX_STRIP_HEIGHT_PX));
+
+  function getColumnEnds(x: number): [top: Point, bottom: Point] {
+    const angle = (x / width) * STRIP_ANGLE_RADIANS;
+    const rimPoint = getEllipsePoint(rim, angle);
+    const tyrePoint = getEllipsePoint(tyre, angle);
+    return [
+      interpolatePoint(rimPoint, tyrePoint, OUTER_FRACTION),
+      interpolatePoint(rimPoint, tyrePoint, INNER_FRACTION),
+    ];
+  }
+
+  const luma = new Uint8Array(width * height);
+  for (let column = 0; column < width; column++) {
+    const [top, bottom] = getColumnEnds(column + 0.5);
+    for (let row = 0; row < height; row++) {
+      const { x, y } = interpolatePoint(top, bottom, (row + 0.5) / height);
+      luma[row * width + column] = Math.round(sampleLuma(photo, x, y));
+    }
+  }
+  return {
+    image: { luma, width, height },
+    isUpright: true,
+    toPhotoPoint: ({ x, y }) => interpolatePoint(...getColumnEnds(x), y / height),
+  };
+}

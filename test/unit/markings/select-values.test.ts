@@ -1,0 +1,131 @@
+import { findingSchema } from '@treadlight/domain/analysis';
+import { describe, expect, it } from 'vitest';
+
+import { findFieldMatches } from '@/analysis/markings/field-matches';
+import { buildMarkingsResult } from '@/analysis/markings/markings-result';
+import { combineReadings } from '@/analysis/markings/observations';
+import { selectValues } from '@/analysis/markings/select-values';
+import { buildFrames } from '@/test/support/ctc-frames';
+
+const NOW = new Date('2027-01-07T12:00:00Z');
+const REGION = { step: 'sidewall', x: 0.1, y: 0.2, width: 0.3, height: 0.1 };
+
+function interpretLines(...lines) {
+  const observations = lines.flatMap((line) =>
+    combineReadings([{ matches: findFieldMatches(buildFrames(line)), columns: [] }], () => REGION),
+  );
+  return buildMarkingsResult(selectValues(observations, NOW));
+}
+
+describe('recognised size', () => {
+  it.each([
+    ['205/55 R 16 91V', '205/55R16', '91V'],
+    ['P215/65R15 95H', 'P215/65R15', '95H'],
+    ['245/40ZR18 (97Y)', '245/40ZR18', '97Y'],
+    ['185R14C 102/100R', '185R14C', '102/100R'],
+    ['31X10.50R15LT 109S', '31x10.50R15LT', '109S'],
+    ['385/65 R22.5 164K', '385/65R22.5', '164K'],
+    ['255-720 R490 AC 117H', '255-720R490', '117H'],
+    ['205/55R1691V', '205/55R16', '91V'],
+  ])('reads %s', (line, sizeCode, loadSpeed) => {
+    expect(interpretLines(line).markings).toMatchObject({ sizeCode, loadSpeed });
+  });
+
+  it('prefers a less probable symbol that the grammar allows', () => {
+    expect(interpretLines('20[65]/5[S5]R16').markings.sizeCode).toBe('205/55R16');
+  });
+
+  it('is blank when two sizes are almost equally probable', () => {
+    expect(interpretLines('205/55R1[68]').markings.sizeCode).toBeNull();
+  });
+
+  it('resolves an ambiguous line with a second line', () => {
+    expect(interpretLines('205/55R1[86]', '205/[65]5R16').markings.sizeCode).toBe('205/55R16');
+  });
+
+  it('is blank when two lines disagree', () => {
+    expect(interpretLines('205/55R16', '225/45R17').markings.sizeCode).toBeNull();
+  });
+
+  it.each(['05/55R16', '205/55R1'])('does not complete the cropped size %s', (line) => {
+    expect(interpretLines(line).markings.sizeCode).toBeNull();
+  });
+});
+
+describe('recognised load and speed', () => {
+  it('is read without a size', () => {
+    expect(interpretLines('97W M+S').markings.loadSpeed).toBe('97W');
+  });
+
+  it('is blank when the size cannot carry that load', () => {
+    expect(interpretLines('205/55R16 61V').markings.loadSpeed).toBeNull();
+  });
+
+  it.each(['195/65 R 15', '<E3> 75R-0056422', '80 PSI', 'DOT 93V 4H7KLM'])(
+    'is not found in %s',
+    (line) => {
+      expect(interpretLines(line).markings.loadSpeed).toBeNull();
+    },
+  );
+});
+
+describe('recognised date', () => {
+  it.each([
+    ['DOT HD7R 08NX 5323', '5323'],
+    ['DOT 1VR 1OOWNM <3724>', '3724'],
+    ['7R 08NX <2319>', '2319'],
+    ['DOT U2LL 1023 4419', '4419'],
+  ])('reads %s', (line, expected) => {
+    expect(interpretLines(line).markings.dotWeekYear).toBe(expected);
+  });
+
+  it.each([
+    'E11 0224420 MAX LOAD 690 KG (1521 LBS) DOT HD7R 08NX',
+    'DOT HD7R 08NX 1521 LBS',
+    'DOT EJ8J DFM1 219',
+    'DOT HD7R 08NX 2478',
+    'DOT HD7R 08NX 24[71]8',
+    'DOT U2LL 1023',
+    'DOT U2LL <1023>',
+    'E2 024567 S1WR1 <0224420>',
+    '<2319>',
+  ])('is not found in %s', (line) => {
+    expect(interpretLines(line).markings.dotWeekYear).toBeNull();
+  });
+});
+
+describe('recognised brand', () => {
+  it.each([
+    ['MICHELIN', 'Michelin'],
+    ['GOOD YEAR', 'Goodyear'],
+    ['BRID[CG]ESTONE', 'Bridgestone'],
+    ['CINTURATO P7', 'Pirelli'],
+    ['TOYO TIRES', 'Toyo'],
+  ])('reads %s', (line, expected) => {
+    expect(interpretLines(line).markings.brand).toBe(expected);
+  });
+
+  it.each(['TOYOTA', 'RADIAL', 'STONE', 'GOOD'])('is not found in %s', (line) => {
+    expect(interpretLines(line).markings.brand).toBeNull();
+  });
+});
+
+describe('markings finding', () => {
+  it('is unknown when nothing was read', () => {
+    expect(findingSchema.parse(interpretLines('TUBELESS').finding).severity).toBe('unknown');
+  });
+
+  it('names the read and unread fields', () => {
+    expect(interpretLines('205/55R16 91V').finding).toMatchObject({
+      severity: 'none',
+      summary: "We read the size and load/speed rating. We couldn't read the brand or date.",
+    });
+  });
+
+  it('warns of a temporary spare', () => {
+    expect(interpretLines('T145/80D18 103M').finding).toMatchObject({
+      severity: 'moderate',
+      summary: expect.stringContaining('temporary spare'),
+    });
+  });
+});
