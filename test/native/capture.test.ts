@@ -187,6 +187,15 @@ describe('a retake', () => {
     expect(serverAccount.inspections).toMatchObject([{ overall: 'good' }]);
   });
 
+  it('repeats the advice for a blurred photo beside the viewfinder', async () => {
+    await openResult('unusable_tread');
+
+    await pressButton('Retake tread photo');
+
+    expect(screen.getByText('Your last photo')).toBeOnTheScreen();
+    expect(screen.getByText(/Move back a little/)).toBeOnTheScreen();
+  });
+
   it('is allowed for an inconclusive inspection that used the last scan', async () => {
     serverAccount.scansUsed = 2;
     await openResult('inconclusive');

@@ -1,17 +1,17 @@
 import { G, Text } from 'react-native-svg';
 
-import { fonts } from '../../../theme';
+import { colors, fonts } from '../../../theme';
 import { getRotation, SIDEWALL } from './geometry';
 
 const LINES = [
-  { text: '205/55 R16', radius: 326, fontSize: 56, degreesPerCharacter: 4.2 },
-  { text: 'DOT 4B08 2324', radius: 258, fontSize: 34, degreesPerCharacter: 3.4 },
+  { text: '205/55 R16', radius: 302, fontSize: 56, degreesPerCharacter: 4.4 },
+  { text: 'DOT 4B08 2324', radius: 265, fontSize: 34, degreesPerCharacter: 3.4 },
 ];
 
 /** Example markings that follow the curve of the sidewall. */
-export function SidewallLettering({ color, opacity }: { color: string; opacity?: number }) {
+export function SidewallLettering() {
   return (
-    <G fill={color} opacity={opacity}>
+    <G fill={colors.text}>
       {LINES.flatMap(({ text, radius, fontSize, degreesPerCharacter }) =>
         Array.from(text, (character, index) => (
           <Text

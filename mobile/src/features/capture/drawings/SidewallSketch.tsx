@@ -3,6 +3,7 @@ import { Circle, G, Path } from 'react-native-svg';
 import { colors } from '../../../theme';
 import { getRotation, SIDEWALL } from './geometry';
 import { SidewallLettering } from './SidewallLettering';
+import { TyreCircle } from './TyreCircle';
 
 const { centerX, centerY, tyreRadius, rimRadius } = SIDEWALL;
 const SHOULDER_SLOT_DEGREES = [-20, -15, -10, -5, 0, 5, 10, 15, 20];
@@ -11,14 +12,7 @@ const SPOKE_DEGREES = [-24, 24];
 export function SidewallSketch() {
   return (
     <G>
-      <Circle
-        cx={centerX}
-        cy={centerY}
-        r={tyreRadius}
-        fill={colors.border}
-        stroke={colors.brand}
-        strokeWidth={8}
-      />
+      <TyreCircle {...SIDEWALL} />
       {SHOULDER_SLOT_DEGREES.map((degrees) => (
         <Path
           key={degrees}
@@ -28,7 +22,7 @@ export function SidewallSketch() {
           strokeWidth={8}
         />
       ))}
-      <SidewallLettering color={colors.text} />
+      <SidewallLettering />
       <Circle
         cx={centerX}
         cy={centerY}

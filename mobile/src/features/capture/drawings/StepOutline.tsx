@@ -13,7 +13,6 @@ import {
   VIEW_BOX,
   WHEEL,
 } from './geometry';
-import { SidewallLettering } from './SidewallLettering';
 
 const CORNER_MARKS_PATH = 'M10 32V10H32M268 10H290V32M290 368V390H268M32 390H10V368';
 
@@ -62,7 +61,6 @@ export function StepOutline({ step }: { step: PhotoStep }) {
           ))}
           <Path d={CORNER_MARKS_PATH} stroke={colors.text} strokeWidth={2.5} />
         </G>
-        {step === 'sidewall' && <SidewallLettering color={colors.text} opacity={0.4} />}
       </Svg>
     </View>
   );

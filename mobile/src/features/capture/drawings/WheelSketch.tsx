@@ -2,8 +2,9 @@ import { Circle, G, Path } from 'react-native-svg';
 
 import { colors } from '../../../theme';
 import { getRotation, GROUND_Y, WHEEL } from './geometry';
+import { TyreCircle } from './TyreCircle';
 
-const { centerX, centerY, tyreRadius, rimRadius } = WHEEL;
+const { centerX, centerY, rimRadius } = WHEEL;
 const SPOKE_DEGREES = [0, 72, 144, 216, 288];
 const BODY_PATH = 'M0 0H300V196A150 150 0 0 0 0 196Z';
 const ROAD_PATH = `M0 ${GROUND_Y}H300V400H0Z`;
@@ -13,14 +14,7 @@ export function WheelSketch() {
     <G>
       <Path d={BODY_PATH} fill={colors.borderStrong} />
       <Path d={ROAD_PATH} fill={colors.card} />
-      <Circle
-        cx={centerX}
-        cy={centerY}
-        r={tyreRadius}
-        fill={colors.border}
-        stroke={colors.brand}
-        strokeWidth={8}
-      />
+      <TyreCircle {...WHEEL} />
       <Circle
         cx={centerX}
         cy={centerY}

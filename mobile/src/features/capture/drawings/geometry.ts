@@ -10,12 +10,12 @@ export const TREAD_PATH =
 export const GROOVE_PATHS = ['M98 23Q88 200 98 377', 'M150 23V377', 'M202 23Q212 200 202 377'];
 
 /** The sidewall view shows the top of a wheel whose centre lies below the frame. */
-export const SIDEWALL = { centerX: 150, centerY: 500, tyreRadius: 430, rimRadius: 215 };
+export const SIDEWALL = { centerX: 150, centerY: 490, tyreRadius: 382, rimRadius: 250 };
 
 export const WHEEL = { centerX: 150, centerY: 196, tyreRadius: 126, rimRadius: 82 };
 export const GROUND_Y = WHEEL.centerY + WHEEL.tyreRadius;
 
-interface Center {
+export interface Center {
   centerX: number;
   centerY: number;
 }
