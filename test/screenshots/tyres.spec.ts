@@ -24,12 +24,7 @@ const INSPECTIONS = [
   { position: 'FL', ageDays: 310, outcome: 'done' },
   { position: 'FL', ageDays: 200, outcome: 'done' },
   { position: 'RL', ageDays: 90, outcome: 'done' },
-  {
-    position: 'RL',
-    ageDays: 0,
-    outcome: buildAnalysisResult({ tread: 'moderate' }),
-    sample: 'worn',
-  },
+  { position: 'RL', ageDays: 0, outcome: buildAnalysisResult({ tread: 'moderate' }) },
   { position: 'FR', ageDays: 20, outcome: 'severe_sidewall' },
   { position: 'FR', ageDays: 2, outcome: 'done' },
   { position: 'RR', ageDays: 90, outcome: 'done' },
@@ -72,9 +67,9 @@ async function seedVehicleHistory(backend: TestBackend, user: TestUser) {
   for (const { position, ageDays, depth } of DEPTH_READINGS) {
     await postRecord('depth-readings', { position, depth, measuredAt: getPastTime(ageDays) });
   }
-  for (const { position, ageDays, outcome, sample = 'sound' } of INSPECTIONS) {
+  const photos = await readSamplePhotos('sound');
+  for (const { position, ageDays, outcome } of INSPECTIONS) {
     backend.analyser.setOutcome(outcome);
-    const photos = await readSamplePhotos(sample);
     await user.completeInspection(vehicleId, {
       position,
       capturedAt: getPastTime(ageDays),
