@@ -30,8 +30,8 @@ const TORN_SIDEWALL = 'The rubber here looks worn or torn. Have it looked at soo
 export const DEFECT_GRADES: Record<PhotoStep, Partial<Record<Defect, DefectGrade[]>>> = {
   tread: {
     worn: [
-      { minScore: 2, severity: 'severe', summary: WORN_OUT },
-      { minScore: 1, severity: 'moderate', summary: WORN },
+      { minScore: 1, severity: 'severe', summary: WORN_OUT },
+      { minScore: 0.5, severity: 'moderate', summary: WORN },
       { minScore: 0, severity: 'moderate', summary: POSSIBLY_WORN },
     ],
     cracked: [{ minScore: 3, severity: 'moderate', summary: CRACKS }],
