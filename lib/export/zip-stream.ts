@@ -1,4 +1,4 @@
-import { PassThrough, Readable } from 'node:stream';
+import { PassThrough } from 'node:stream';
 import { finished } from 'node:stream/promises';
 
 import { ZipFile } from 'yazl';
@@ -47,8 +47,9 @@ async function writeEntries(
   signal: AbortSignal,
 ): Promise<void> {
   for await (const { path, content } of entries) {
+    // yazl keeps every source until the end, and one from `Readable.from` would retain `content`.
+    const source = new PassThrough().end(content);
     // Unlike `addBuffer`, `addReadStream` respects the output's back-pressure.
-    const source = Readable.from(content, { objectMode: false });
     zipFile.addReadStream(source, path, { compress: typeof content === 'string' });
     await finished(source, { signal });
   }

@@ -1,5 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { setImmediate } from 'node:timers/promises';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 
 import { strFromU8, unzipSync } from 'fflate';
 import { describe, expect, it, vi } from 'vitest';
@@ -29,6 +31,11 @@ async function flushEventLoop() {
   for (let iteration = 0; iteration < 200; iteration++) await setImmediate();
 }
 
+function collectGarbage() {
+  setFlagsFromString('--expose-gc');
+  runInNewContext('gc()');
+}
+
 describe('createZipStream', () => {
   it('preserves non-ASCII paths and text', async () => {
     async function* generateEntries() {
@@ -43,6 +50,23 @@ describe('createZipStream', () => {
     await createZipStream(source.entries, vi.fn()).getReader().read();
     await flushEventLoop();
     expect(source.entryCount).toBeLessThan(10);
+  });
+
+  it('releases the content of entries that have been read', async () => {
+    const contentReferences = [];
+    async function* generateEntries() {
+      while (true) {
+        const content = Buffer.alloc(300_000);
+        contentReferences.push(new WeakRef(content.buffer));
+        yield { path: `${contentReferences.length}.jpg`, content };
+      }
+    }
+    const reader = createZipStream(generateEntries(), vi.fn()).getReader();
+    while (contentReferences.length < 50) await reader.read();
+    await flushEventLoop();
+    collectGarbage();
+    expect(contentReferences.filter((reference) => reference.deref()).length).toBeLessThan(10);
+    await reader.cancel();
   });
 
   it('closes the source when the stream is cancelled', async () => {
