@@ -41,7 +41,7 @@ export const RATING_TONES: Record<Rating, Tone> = {
 
 export const SEVERITY_TONES: Record<Severity, Tone> = {
   none: 'success',
-  minor: 'success',
+  minor: 'neutral',
   moderate: 'warning',
   severe: 'danger',
   unknown: 'neutral',
