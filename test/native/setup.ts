@@ -4,6 +4,7 @@ import { resetDevice } from './stand-ins/device';
 import { installNativeNetworking } from './stand-ins/native-networking';
 import { resetNetwork } from './stand-ins/network';
 
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

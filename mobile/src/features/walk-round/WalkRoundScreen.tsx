@@ -1,6 +1,7 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { countRemainingScans } from '@treadlight/domain/plan';
 import type { Position } from '@treadlight/domain/position';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useState } from 'react';
 
 import { CaptureFlow } from '../capture/CaptureFlow';
@@ -9,6 +10,8 @@ import { describeExhaustedAllowance, VEHICLE_READ_ONLY } from '../plan/restricti
 import { VehicleLoader, type LoadedVehicle } from '../vehicle/VehicleLoader';
 import { listWalkEntries, type PositionOutcome, type WalkEntry } from './walk-round';
 import { WalkOverview } from './WalkOverview';
+
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 export function WalkRoundScreen() {
   return <VehicleLoader>{(loaded) => <WalkRoundFlow {...loaded} />}</VehicleLoader>;
@@ -26,6 +29,13 @@ function WalkRoundFlow({ vehicle, entitlement }: LoadedVehicle) {
   const scanBudget = Math.max(initialScanCount, remainingScanCount);
   const [outcomes, setOutcomes] = useState<Partial<Record<Position, PositionOutcome>>>({});
   const [isCapturing, setIsCapturing] = useState(false);
+
+  // During a capture, Android's Back button and the iOS back swipe return to the overview.
+  const navigation = useNavigation();
+  usePreventRemove(isCapturing, ({ data: { action } }) => {
+    if (BACK_ACTION_TYPES.includes(action.type)) setIsCapturing(false);
+    else navigation.dispatch(action);
+  });
 
   const openVehicle = () => router.dismissTo(`/vehicles/${vehicle.id}`);
 
