@@ -1,3 +1,4 @@
+import { AppPage } from './support/app-page';
 import { expect, test } from './support/fixtures';
 import { waitForPersistedText } from './support/browser-storage';
 
@@ -80,4 +81,26 @@ test('a vehicle added offline is sent before its inspection', async ({ app, user
   expect((await user.get('/vehicles')).body.items).toMatchObject([
     { nickname: 'For sale', positions: { FL: { latestInspection: { status: 'done' } } } },
   ]);
+});
+
+test('a second tab keeps the items that the first tab queued', async ({
+  app,
+  backend,
+  cameraFeedPath,
+  context,
+  premiumUser,
+}) => {
+  await app.signIn(premiumUser);
+  const secondApp = await AppPage.create(await context.newPage(), backend.inbox, cameraFeedPath);
+  await secondApp.restartApp();
+  await expect(secondApp.getText('No vehicles yet')).toBeVisible();
+  await app.disableNetwork();
+  await app.addVehicle('First car');
+  await app.page.close();
+
+  await secondApp.addVehicle('Second car');
+  await secondApp.enableNetwork();
+
+  const listVehicles = async () => (await premiumUser.get('/vehicles')).body.items;
+  await expect.poll(listVehicles).toHaveLength(2);
 });

@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
 
 import { documentStore } from '../../services/file-stores';
@@ -18,6 +19,10 @@ function getOutboxKey(userId: string): string {
   return getAccountPath(userId, 'outbox.v1');
 }
 
+async function loadOutbox(userId: string): Promise<Outbox> {
+  return (await loadJson(getOutboxKey(userId), outboxSchema)) ?? EMPTY_OUTBOX;
+}
+
 function listPhotoPaths({ queue, drafts }: Outbox): string[] {
   const queuedPhotoSets = queue.flatMap((item) =>
     item.kind === 'inspection' ? [item.photos] : [],
@@ -29,7 +34,8 @@ function listPhotoPaths({ queue, drafts }: Outbox): string[] {
 
 async function applyUpdate(userId: string, update: (outbox: Outbox) => Outbox): Promise<void> {
   if (requireUserId() !== userId) throw new Error(`The outbox of user ${userId} is closed.`);
-  const previousOutbox = useOutbox.getState();
+  // A second browser tab may have changed the row. Unchanged items keep their references.
+  const previousOutbox = replaceEqualDeep(useOutbox.getState(), await loadOutbox(userId));
   const nextOutbox = update(previousOutbox);
   await saveJson(getOutboxKey(userId), nextOutbox);
   if (useSession.getState().userId === userId) useOutbox.setState(nextOutbox);
@@ -42,7 +48,7 @@ async function applyUpdate(userId: string, update: (outbox: Outbox) => Outbox): 
 }
 
 export async function openOutbox(userId: string): Promise<void> {
-  useOutbox.setState((await loadJson(getOutboxKey(userId), outboxSchema)) ?? EMPTY_OUTBOX);
+  useOutbox.setState(await loadOutbox(userId));
 }
 
 export function closeOutbox(): void {
