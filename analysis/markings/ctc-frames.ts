@@ -7,7 +7,9 @@ import config from './text-model-config.json' with { type: 'json' };
 export type FrameCosts = Float32Array;
 
 export const BLANK_CLASS = 0;
+export const SPACE_CLASS = getSymbolClass(' ');
 export const CLASS_COUNT = config.alphabet.length + 1;
+const CONFIDENT_COST = 2;
 
 export function getSymbolClass(symbol: string): number {
   const index = config.alphabet.indexOf(symbol);
@@ -33,4 +35,12 @@ export function decodeBestPath(frames: FrameCosts[]): string {
     )
     .map((symbolClass) => config.alphabet[symbolClass - 1])
     .join('');
+}
+
+/** Counts the frames that emit a character with no close alternative. */
+export function countConfidentFrames(frames: FrameCosts[]): number {
+  return frames.filter(
+    (frame) =>
+      frame.indexOf(0) > SPACE_CLASS && frame.every((cost) => cost === 0 || cost > CONFIDENT_COST),
+  ).length;
 }

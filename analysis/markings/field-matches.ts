@@ -1,5 +1,6 @@
 import type { MarkingField } from '@treadlight/domain/analysis';
 import { findDotDate } from '@treadlight/domain/markings/dot-code';
+import { isValidDotWeekYear } from '@treadlight/domain/tyre-age';
 
 import { decodeBestPath, type FrameCosts } from './ctc-frames';
 import { type LexiconMatch, MAX_MATCH_COST, searchLexicon } from './lexicon-search';
@@ -15,9 +16,13 @@ import {
 export type FieldMatches = Record<MarkingField, LexiconMatch[]>;
 
 const PARTIAL_WORD_COST = 7;
-// Sizes and "DOT" are often moulded with no gap before the next code.
+// Codes often have no gap between them, and a logo's emblem can be read as a letter.
 const PARTIAL_CODE_COST = 3;
-const MAX_DOT_COST = 6;
+const PARTIAL_DATE_COST = 4;
+const IMPOSSIBLE_DATE_COST = 3;
+/** The highest cost at which a size or "DOT" is context for the text that follows it. */
+const MAX_ANCHOR_COST = 7;
+const MAX_LOAD_SPEED_FRAMES = 56;
 const ISOLATED_LOAD_SPEED_COST = 2.5;
 const OVAL_DATE_COST = 1;
 
@@ -50,10 +55,10 @@ function computeDateContextCost(frames: FrameCosts[], match: LexiconMatch, dot?:
   const textAfter = getTextAfter(frames, match);
   if (/^[ <>]*\d{3}/.test(textAfter)) return Infinity;
 
-  if (dot && dot.cost <= MAX_DOT_COST && dot.endFrame <= match.startFrame) {
+  if (dot && dot.cost <= MAX_ANCHOR_COST && dot.endFrame <= match.startFrame) {
     const symbols = replaceExcludedTinLetters(getTextAfter(frames.slice(0, match.startFrame), dot));
-    const tin = `DOT ${symbols} ${match.value} ${textAfter}`.replace(/[<>().+/-]/g, ' ');
-    if (findDotDate(tin, new Date()).status !== 'missing') return 0;
+    const tin = `DOT ${symbols}${match.value} ${textAfter}`.replace(/[<>().+/-]/g, ' ');
+    if (findDotDate(tin, new Date()).status !== 'missing') return dot.cost / 2;
   }
   const textBefore = getTextBefore(frames, match);
   const isInOval = /<[0-9A-Z ]*$/.test(textBefore) && /^ ?>/.test(textAfter);
@@ -65,7 +70,6 @@ function computeDateContextCost(frames: FrameCosts[], match: LexiconMatch, dot?:
 
 function addContextCosts(matches: LexiconMatch[], computeCost: (match: LexiconMatch) => number) {
   return matches
-    .slice(0, 24)
     .map((match) => ({ ...match, cost: match.cost + computeCost(match) }))
     .filter((match) => match.cost < MAX_MATCH_COST);
 }
@@ -75,28 +79,33 @@ function findLoadSpeedMatches(frames: FrameCosts[], size?: LexiconMatch): Lexico
     const matches = searchLexicon(frames, LOAD_SPEED_LEXICON, PARTIAL_WORD_COST);
     return addContextCosts(matches, (match) => computeLoadSpeedContextCost(frames, match));
   }
-  return searchLexicon(frames.slice(size.endFrame), LOAD_SPEED_LEXICON, PARTIAL_WORD_COST).map(
-    (match) => ({
-      ...match,
-      startFrame: size.endFrame + match.startFrame,
-      endFrame: size.endFrame + match.endFrame,
-    }),
-  );
+  const followingFrames = frames.slice(size.endFrame, size.endFrame + MAX_LOAD_SPEED_FRAMES);
+  return searchLexicon(followingFrames, LOAD_SPEED_LEXICON, PARTIAL_CODE_COST).map((match) => ({
+    ...match,
+    startFrame: size.endFrame + match.startFrame,
+    endFrame: size.endFrame + match.endFrame,
+  }));
 }
 
 function findDateMatches(frames: FrameCosts[]): LexiconMatch[] {
   const [dot] = searchLexicon(frames, DOT_LEXICON, PARTIAL_CODE_COST);
-  const matches = searchLexicon(frames, FOUR_DIGIT_LEXICON, PARTIAL_WORD_COST);
-  return addContextCosts(matches, (match) => computeDateContextCost(frames, match, dot));
+  const matches = searchLexicon(frames, FOUR_DIGIT_LEXICON, PARTIAL_DATE_COST);
+  return addContextCosts(matches, (match) => {
+    const priorCost = isValidDotWeekYear(match.value, new Date()) ? 0 : IMPOSSIBLE_DATE_COST;
+    return priorCost + computeDateContextCost(frames, match, dot);
+  });
 }
 
 /** Scores every value that the marking grammar allows against the recogniser's output. */
 export function findFieldMatches(frames: FrameCosts[]): FieldMatches {
-  const sizes = searchLexicon(frames, SIZE_LEXICON, PARTIAL_CODE_COST);
+  // Most lines are other text, which has too few digits to be worth searching.
+  const digitCount = decodeBestPath(frames).replace(/\D/g, '').length;
+  const sizes = digitCount >= 4 ? searchLexicon(frames, SIZE_LEXICON, PARTIAL_CODE_COST) : [];
+  const size = sizes.find((match) => match.cost <= MAX_ANCHOR_COST);
   return {
-    brand: searchLexicon(frames, BRAND_LEXICON, PARTIAL_WORD_COST),
+    brand: searchLexicon(frames, BRAND_LEXICON, PARTIAL_CODE_COST),
     sizeCode: sizes,
-    loadSpeed: findLoadSpeedMatches(frames, sizes[0]),
-    dotWeekYear: findDateMatches(frames),
+    loadSpeed: digitCount >= 2 ? findLoadSpeedMatches(frames, size) : [],
+    dotWeekYear: digitCount >= 4 ? findDateMatches(frames) : [],
   };
 }

@@ -1,4 +1,4 @@
-import { BLANK_CLASS, type FrameCosts, getSymbolClass } from './ctc-frames';
+import { BLANK_CLASS, type FrameCosts, getSymbolClass, SPACE_CLASS } from './ctc-frames';
 
 export interface LexiconEntry {
   /** The moulded characters, without spaces. */
@@ -30,9 +30,11 @@ interface Path {
 }
 
 /** Matches that cost more are pruned. */
-export const MAX_MATCH_COST = 12;
+export const MAX_MATCH_COST = 10;
+const MAX_SYMBOL_COST = 7;
+const BEAM_WIDTH = 16;
+const MAX_MATCH_COUNT = 12;
 const HOMOGLYPH_COST = 0.5;
-const SPACE_CLASS = getSymbolClass(' ');
 const BOUNDARY_CLASSES = [...' <>()'].map(getSymbolClass);
 const HOMOGLYPH_CLASSES = ['0O', 'O0', '1I', 'I1'].map((pair) => [...pair].map(getSymbolClass));
 
@@ -78,10 +80,18 @@ function computeBoundaryCosts(frames: FrameCosts[], maxCost: number): number[] {
 }
 
 function extendPath(paths: Map<Lexicon, Path>, node: Lexicon, path: Path, addedCost: number) {
+  if (addedCost > MAX_SYMBOL_COST) return;
   const cost = path.cost + addedCost;
   if (cost < MAX_MATCH_COST && cost < (paths.get(node)?.cost ?? Infinity)) {
     paths.set(node, { cost, startFrame: path.startFrame });
   }
+}
+
+function prunePaths(paths: Map<Lexicon, Path>): Map<Lexicon, Path> {
+  if (paths.size <= BEAM_WIDTH) return paths;
+  return new Map(
+    [...paths].sort((first, second) => first[1].cost - second[1].cost).slice(0, BEAM_WIDTH),
+  );
 }
 
 /**
@@ -118,8 +128,8 @@ export function searchLexicon(
         }
       }
     }
-    symbolPaths = nextSymbolPaths;
-    blankPaths = nextBlankPaths;
+    symbolPaths = prunePaths(nextSymbolPaths);
+    blankPaths = prunePaths(nextBlankPaths);
 
     const endFrame = frameIndex + 1;
     for (const [{ entry }, path] of symbolPaths) {
@@ -135,5 +145,7 @@ export function searchLexicon(
       }
     }
   });
-  return [...matches.values()].sort((first, second) => first.cost - second.cost);
+  return [...matches.values()]
+    .sort((first, second) => first.cost - second.cost)
+    .slice(0, MAX_MATCH_COUNT);
 }

@@ -8,9 +8,12 @@ import { isPlausibleTyreSize, TRUCK_RIMS_INCHES } from '@treadlight/domain/marki
 
 import { buildLexicon, type LexiconEntry } from './lexicon-search';
 import modelNamesByBrand from './model-names.json' with { type: 'json' };
+import { computeSizePriorCost } from './value-priors';
 
 // Brands that are also ordinary sidewall words or parts of other manufacturers' model names.
 const AMBIGUOUS_BRANDS = ['Federal', 'Formula', 'General', 'Imperial', 'Infinity', 'Radar'];
+const SHORT_BRAND_COST = 5.5;
+const FRAGMENT_COST = 1;
 
 function listRange(first: number, last: number, step = 1): number[] {
   return Array.from({ length: (last - first) / step + 1 }, (_, index) => first + index * step);
@@ -20,20 +23,36 @@ function createEntry(value: string, priorCost = 0): LexiconEntry {
   return { spelling: value.toUpperCase(), value, priorCost };
 }
 
-/** A short name matches other text by chance more easily, so it tolerates less recognition cost. */
-function createBrandEntry(name: string, brand: string): LexiconEntry {
+/** A short spelling matches other text by chance more easily, so it has a higher prior cost. */
+function computeSpellingCost(spelling: string): number {
+  return Math.max(0, Math.min(1.5 * (8 - spelling.length), SHORT_BRAND_COST));
+}
+
+function listNameEntries(name: string, brand: string): LexiconEntry[] {
   const spelling = toBrandKey(name);
-  const priorCost = AMBIGUOUS_BRANDS.includes(name)
-    ? 5
-    : Math.max(0, Math.min(1.5 * (8 - spelling.length), 5.5));
-  return { spelling, value: brand, priorCost };
+  if (AMBIGUOUS_BRANDS.includes(name))
+    return [{ spelling, value: brand, priorCost: SHORT_BRAND_COST }];
+
+  // Logos stylise their initial, and photos cut off the ends of long names.
+  const fragments = [
+    ...(spelling.length >= 7 ? [spelling.slice(1)] : []),
+    ...(spelling.length >= 11 ? [spelling.slice(2), spelling.slice(0, -2)] : []),
+  ];
+  return [
+    { spelling, value: brand, priorCost: computeSpellingCost(spelling) },
+    ...fragments.map((fragment) => ({
+      spelling: fragment,
+      value: brand,
+      priorCost: computeSpellingCost(fragment) + FRAGMENT_COST,
+    })),
+  ];
 }
 
 function listBrandEntries(): LexiconEntry[] {
   return [
-    ...BRAND_NAMES.map((brand) => createBrandEntry(brand, brand)),
+    ...BRAND_NAMES.flatMap((brand) => listNameEntries(brand, brand)),
     ...Object.entries(modelNamesByBrand).flatMap(([brand, modelNames]) =>
-      modelNames.map((modelName) => createBrandEntry(modelName, brand)),
+      modelNames.flatMap((modelName) => listNameEntries(modelName, brand)),
     ),
   ];
 }
@@ -55,12 +74,15 @@ function listMetricSizeEntries(widthMm: number, aspectPercent: number, rimInches
   if (aspectPercent >= 55) {
     variants.push(`${radial}C`, `LT${radial}`);
     rareVariants.push(`ST${radial}`);
-    if (widthMm <= 195) variants.push(`T${radial}`, `T${section}D${rimInches}`);
   }
+  const spares =
+    aspectPercent >= 60 && widthMm <= 195 ? [`T${radial}`, `T${section}D${rimInches}`] : [];
+  const priorCost = computeSizePriorCost(widthMm, aspectPercent, rimInches);
   return [
-    createEntry(radial),
-    ...variants.map((code) => createEntry(code, 1)),
-    ...rareVariants.map((code) => createEntry(code, 2)),
+    createEntry(radial, priorCost),
+    ...spares.map((code) => createEntry(code, 2)),
+    ...variants.map((code) => createEntry(code, priorCost + 1)),
+    ...rareVariants.map((code) => createEntry(code, priorCost + 2)),
   ];
 }
 

@@ -6,7 +6,7 @@ import type { RgbImage } from '../rgb-image';
 import type { WheelGeometry } from '../wheel/wheel-geometry';
 import { createLineReader } from './line-reader';
 import { buildMarkingsResult, type MarkingsResult } from './markings-result';
-import { combineReadings, type Observation } from './observations';
+import { combineReadings, type LineCandidates } from './line-candidates';
 import { selectValues } from './select-values';
 import { computeTextBox } from './text-region';
 import { createCloseUpSurface, unwrapSidewall } from './text-surface';
@@ -17,13 +17,13 @@ export interface MarkingsPhoto {
   wheel: WheelGeometry | null;
 }
 
-/** Further photos are skipped once every field has this margin. */
-const CERTAIN_MARGIN = 6;
+/** Further photos are skipped once every field has these log-odds. */
+const CERTAIN_LOG_ODDS = 4;
 
 export async function createMarkingsReader(options: InferenceOptions) {
   const { readLines } = await createLineReader(options);
 
-  async function observePhoto({ step, image, wheel }: MarkingsPhoto): Promise<Observation[]> {
+  async function readPhoto({ step, image, wheel }: MarkingsPhoto): Promise<LineCandidates[]> {
     const photo = convertToGrey(image);
     const surface = wheel ? unwrapSidewall(photo, wheel) : await createCloseUpSurface(photo);
     const readingsByLine = await readLines(surface);
@@ -38,13 +38,13 @@ export async function createMarkingsReader(options: InferenceOptions) {
   /** Combines the text of the sidewall and wheel photos of one tyre. Tread photos are ignored. */
   async function readMarkings(photos: MarkingsPhoto[]): Promise<MarkingsResult> {
     const now = new Date();
-    const observations: Observation[] = [];
+    const lines: LineCandidates[] = [];
     for (const photo of photos.filter(({ step }) => step !== 'tread')) {
-      const values = Object.values(selectValues(observations, now));
-      if (values.every((value) => value && value.margin >= CERTAIN_MARGIN)) break;
-      observations.push(...(await observePhoto(photo)));
+      const values = Object.values(selectValues(lines, now));
+      if (values.every((value) => value && value.logOdds >= CERTAIN_LOG_ODDS)) break;
+      lines.push(...(await readPhoto(photo)));
     }
-    return buildMarkingsResult(selectValues(observations, now));
+    return buildMarkingsResult(selectValues(lines, now));
   }
 
   return { readMarkings };

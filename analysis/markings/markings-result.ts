@@ -50,12 +50,12 @@ function buildFinding(values: SelectedValues): Finding {
     };
   }
   const isSpare = findTyreSize(values.sizeCode?.value ?? '')?.size.isTemporarySpare;
-  const minMargin = Math.min(...readValues.map((value) => value.margin));
+  const minLogOdds = Math.min(...readValues.map((value) => value.logOdds));
   return {
     area: 'markings',
     severity: isSpare ? 'moderate' : 'none',
     summary: isSpare ? SPARE_SUMMARY : summariseFields(values),
-    confidence: Math.min(1 / (1 + Math.exp(-minMargin)), MAX_CONFIDENCE),
+    confidence: Math.min(1 / (1 + Math.exp(-minLogOdds)), MAX_CONFIDENCE),
     region: mainValue.region,
   };
 }

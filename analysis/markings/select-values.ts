@@ -3,72 +3,74 @@ import { parseLeadingLoadSpeed } from '@treadlight/domain/markings/load-speed';
 import { findTyreSize } from '@treadlight/domain/markings/tyre-size';
 import { isValidDotWeekYear } from '@treadlight/domain/tyre-age';
 
-import { MAX_MATCH_COST } from './lexicon-search';
-import { computeLoadSpeedPriorCost } from './load-index-prior';
-import type { Observation } from './observations';
+import type { Candidate, LineCandidates } from './line-candidates';
+import { computeLoadSpeedPriorCost } from './value-priors';
 
-export interface SelectedValue extends Observation {
-  /** Log-likelihood ratio between this value and the next best, over all lines. */
-  margin: number;
+export interface SelectedValue extends Candidate {
+  /** Log-odds of this value against the alternatives, over all lines. */
+  logOdds: number;
 }
 
 export type SelectedValues = Record<MarkingField, SelectedValue | null>;
 
-/** Chosen on the tune split. A value is blank unless it meets both limits. */
-const THRESHOLDS: Record<MarkingField, { maxCost: number; minMargin: number }> = {
-  brand: { maxCost: 7, minMargin: 3 },
-  sizeCode: { maxCost: 5, minMargin: 2.5 },
-  loadSpeed: { maxCost: 4, minMargin: 2.5 },
-  dotWeekYear: { maxCost: 5, minMargin: 3 },
+/**
+ * Chosen on the tune split. At `absenceCost`, a line is as likely to hold other text as the
+ * candidate. A value below `minLogOdds` is left blank.
+ */
+const THRESHOLDS: Record<MarkingField, { absenceCost: number; minLogOdds: number }> = {
+  brand: { absenceCost: 8, minLogOdds: 1 },
+  sizeCode: { absenceCost: 8, minLogOdds: 2 },
+  loadSpeed: { absenceCost: 6, minLogOdds: 2.2 },
+  dotWeekYear: { absenceCost: 7, minLogOdds: 3 },
 };
 
-/** Sizes that differ only in their letters, such as 205/55R16 and P205/55ZR16, support each other. */
-function getVotingKey({ field, value }: Observation): string {
+/** Sizes that differ only in their letters, such as 205/55R16 and P205/55ZR16, do not compete. */
+function getVotingKey(field: MarkingField, { value }: Candidate): string {
   return field === 'sizeCode' ? value.replace(/\D/g, '') : value;
 }
 
-/** Lines are independent evidence, so their log-likelihood ratios add up. */
-function sumEvidence(observations: Observation[], value: string): number {
-  return observations
-    .filter((observation) => observation.value === value)
-    .reduce((sum, { cost }) => sum + Math.max(0, MAX_MATCH_COST - cost), 0);
+/** Returns a line's best candidate and its odds against every other reading of that line. */
+function computeVotes(candidates: Candidate[], field: MarkingField) {
+  const [best] = candidates.toSorted((first, second) => first.cost - second.cost);
+  if (!best) return [];
+  const key = getVotingKey(field, best);
+  const competingLikelihood = candidates
+    .filter((candidate) => getVotingKey(field, candidate) !== key)
+    .reduce((sum, { cost }) => sum + Math.exp(-cost), Math.exp(-THRESHOLDS[field].absenceCost));
+  return [{ candidate: best, key, odds: Math.exp(-best.cost) / competingLikelihood }];
 }
 
-function selectValue(allObservations: Observation[], field: MarkingField): SelectedValue | null {
-  const observations = allObservations.filter((observation) => observation.field === field);
-  const [best, ...others] = observations
-    .map((observation) => ({ observation, evidence: sumEvidence(observations, observation.value) }))
-    .sort(
-      (first, second) =>
-        second.evidence - first.evidence || first.observation.cost - second.observation.cost,
-    );
+function selectValue(lines: LineCandidates[], field: MarkingField): SelectedValue | null {
+  const votes = lines.flatMap((line) => computeVotes(line[field], field));
+  const [best] = votes.sort((first, second) => second.odds - first.odds);
   if (!best) return null;
 
-  const runnerUp = others.find(
-    ({ observation }) => getVotingKey(observation) !== getVotingKey(best.observation),
-  );
-  const margin = best.evidence - (runnerUp?.evidence ?? 0);
-  const { maxCost, minMargin } = THRESHOLDS[field];
-  return best.observation.cost <= maxCost && margin >= minMargin
-    ? { ...best.observation, margin }
-    : null;
+  const supportingOdds = votes
+    .filter(({ key }) => key === best.key)
+    .reduce((sum, { odds }) => sum + odds, 0);
+  const opposingOdds = votes.find(({ key }) => key !== best.key)?.odds ?? 0;
+  const logOdds = Math.log(supportingOdds / Math.max(1, opposingOdds));
+  return logOdds >= THRESHOLDS[field].minLogOdds ? { ...best.candidate, logOdds } : null;
 }
 
-function addLoadSpeedPrior(observation: Observation, sizeCode = ''): Observation {
-  const match = observation.field === 'loadSpeed' && parseLeadingLoadSpeed(observation.value);
-  if (!match) return observation;
-  const priorCost = computeLoadSpeedPriorCost(match.loadSpeed, findTyreSize(sizeCode)?.size);
-  return { ...observation, cost: observation.cost + priorCost };
+function addLoadSpeedPrior(line: LineCandidates, sizeCode = ''): LineCandidates {
+  const size = findTyreSize(sizeCode)?.size;
+  const loadSpeed = line.loadSpeed.map((candidate) => {
+    const match = parseLeadingLoadSpeed(candidate.value);
+    const priorCost = match ? computeLoadSpeedPriorCost(match.loadSpeed, size) : Infinity;
+    return { ...candidate, cost: candidate.cost + priorCost };
+  });
+  return { ...line, loadSpeed };
 }
 
-export function selectValues(observations: Observation[], now: Date): SelectedValues {
-  const sizeCode = selectValue(observations, 'sizeCode');
-  const date = selectValue(observations, 'dotWeekYear');
+export function selectValues(lines: LineCandidates[], now: Date): SelectedValues {
+  const sizeCode = selectValue(lines, 'sizeCode');
+  const date = selectValue(lines, 'dotWeekYear');
   return {
-    brand: selectValue(observations, 'brand'),
+    brand: selectValue(lines, 'brand'),
     sizeCode,
     loadSpeed: selectValue(
-      observations.map((observation) => addLoadSpeedPrior(observation, sizeCode?.value)),
+      lines.map((line) => addLoadSpeedPrior(line, sizeCode?.value)),
       'loadSpeed',
     ),
     dotWeekYear: date && isValidDotWeekYear(date.value, now) ? date : null,

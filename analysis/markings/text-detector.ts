@@ -21,8 +21,6 @@ export interface TextPoint extends LinePoint {
   textProbability: number;
   /** Probability that the text is a brand, a size or a DOT code. */
   markingProbability: number;
-  /** From 1 when the text reads along the direction to -1 when it reads against it. */
-  orientation: number;
 }
 
 // The order of `TextDetector`'s outputs in training/markings/networks.py.
@@ -34,11 +32,9 @@ const CHANNELS = {
   centreOffset: 4,
   doubleAngleCosine: 5,
   doubleAngleSine: 6,
-  readingCosine: 7,
-  readingSine: 8,
 };
 const SIDE_MULTIPLE_PX = 16;
-const MIN_TEXT_LOGIT = -1;
+const MIN_TEXT_LOGIT = -0.3;
 const MIN_CAP_HEIGHT_PX = 7;
 // Smaller text on a reduced level is located more precisely by the level above.
 const MIN_REDUCED_CAP_HEIGHT_PX = 12;
@@ -90,9 +86,6 @@ function decodeTextPoints(output: Float32Array, columnCount: number, scale: numb
       pitch: Math.exp(getValue(CHANNELS.logPitch, cell)) / scale,
       textProbability: applySigmoid(textLogit),
       markingProbability: applySigmoid(getValue(CHANNELS.markingLogit, cell)),
-      orientation:
-        directionX * getValue(CHANNELS.readingCosine, cell) +
-        directionY * getValue(CHANNELS.readingSine, cell),
     });
   }
   return points;

@@ -12,8 +12,8 @@ export interface TextSurface {
 
 const CLOSE_UP_SIDE_PX = 1000;
 // Radial extent of the strip, where 0 is the rim and 1 is the tyre's outer edge.
-const INNER_FRACTION = -0.08;
-const OUTER_FRACTION = 1.08;
+const INNER_FRACTION = -0.18;
+const OUTER_FRACTION = 1.04;
 // More than one turn, so that a line that the seam cuts also appears whole.
 const STRIP_ANGLE_RADIANS = 2.4 * Math.PI;
 const STRIP_WIDTH_PX = 5120;

@@ -1,13 +1,12 @@
+import { PointIndex } from './point-index';
 import type { LinePoint, TextPoint } from './text-detector';
 
 export interface TextLine {
-  /** The centre line in the most probable reading order. */
+  /** The centre line from left to right, which is against the reading order of upside-down text. */
   points: LinePoint[];
   capHeight: number;
   textProbability: number;
   markingProbability: number;
-  /** From 0 when the text is equally likely to be upside down to 1 when it is certainly not. */
-  orientationConfidence: number;
 }
 
 // Distances are in cap heights.
@@ -18,7 +17,7 @@ const MAX_GAP_STEPS = 5;
 const MAX_HEIGHT_RATIO = 1.6;
 const MIN_DIRECTION_COSINE = 0.85;
 const MIN_SEED_PROBABILITY = 0.5;
-const MIN_POINT_COUNT = 4;
+const MIN_PATH_LENGTH = 2;
 
 export function advancePoint<Point extends LinePoint>(point: Point, distance: number): Point {
   return {
@@ -60,7 +59,7 @@ function computeWeightedMean(points: TextPoint[], getValue: (point: TextPoint) =
   let weightedSum = 0;
   let totalWeight = 0;
   for (const point of points) {
-    const weight = point.textProbability ** 2;
+    const weight = point.textProbability ** 4;
     weightedSum += weight * getValue(point);
     totalWeight += weight;
   }
@@ -85,54 +84,47 @@ function refinePoint(estimate: LinePoint, neighbours: TextPoint[]): LinePoint {
   };
 }
 
-/**
- * Follows the text from `start`, across gaps between words. Adds each point that it passes to
- * `orientations`, with that point's orientation relative to the direction of travel.
- */
-function followLine(start: LinePoint, points: TextPoint[]) {
+/** Follows the text from `start` in its direction, across gaps between words. */
+function followLine(start: LinePoint, points: PointIndex<TextPoint>) {
   const path: LinePoint[] = [];
-  const orientations = new Map<TextPoint, number>();
+  const members = new Set<TextPoint>();
   let position = start;
   for (let gapSteps = 0; gapSteps <= MAX_GAP_STEPS; gapSteps++) {
-    const neighbours = points.filter((point) => isInWindow(position, point));
-    if (neighbours.some((point) => !orientations.has(point))) {
+    const neighbours = points
+      .listNearX(position.x, WINDOW_HALF_LENGTH * position.capHeight)
+      .filter((point) => isInWindow(position, point));
+    if (neighbours.some((point) => !members.has(point))) {
       position = refinePoint(position, neighbours);
-      for (const point of neighbours) {
-        orientations.set(point, point.orientation * measureAlignment(position, point));
-      }
+      for (const point of neighbours) members.add(point);
       path.push(position);
       gapSteps = 0;
     }
     position = advancePoint(position, STEP_LENGTH * position.capHeight);
   }
-  return { path, orientations };
+  return { path, members };
 }
 
 /** Links detected points into lines of any direction and curvature, most probable seed first. */
 export function traceTextLines(points: TextPoint[]): TextLine[] {
   const lines: TextLine[] = [];
-  let remaining = points.toSorted(
-    (first, second) => second.textProbability - first.textProbability,
-  );
-  while (remaining[0] && remaining[0].textProbability >= MIN_SEED_PROBABILITY) {
-    const forward = followLine(remaining[0], remaining);
-    const backward = followLine(reverseDirection(remaining[0]), remaining);
-    const memberSet = new Set([...forward.orientations.keys(), ...backward.orientations.keys()]);
-    remaining = remaining.slice(1).filter((point) => !memberSet.has(point));
-    if (memberSet.size < MIN_POINT_COUNT) continue;
-
-    const members = [...memberSet];
+  const remaining = new PointIndex(points);
+  const seeds = points
+    .filter((point) => point.textProbability >= MIN_SEED_PROBABILITY)
+    .sort((first, second) => second.textProbability - first.textProbability);
+  for (const seed of seeds) {
+    if (!remaining.hasPoint(seed)) continue;
+    const forward = followLine(seed, remaining);
+    const backward = followLine(reverseDirection(seed), remaining);
+    const members = [...new Set([...forward.members, ...backward.members])];
+    remaining.removePoints(members);
     const path = [...reversePoints(backward.path.slice(1)), ...forward.path];
-    const orientation = computeWeightedMean(
-      members,
-      (point) => forward.orientations.get(point) ?? -(backward.orientations.get(point) ?? 0),
-    );
+    if (path.length < MIN_PATH_LENGTH) continue;
+
     lines.push({
-      points: orientation < 0 ? reversePoints(path) : path,
+      points: path,
       capHeight: computeWeightedMean(members, (point) => point.capHeight),
       textProbability: computeWeightedMean(members, (point) => point.textProbability),
       markingProbability: computeWeightedMean(members, (point) => point.markingProbability),
-      orientationConfidence: Math.abs(orientation),
     });
   }
   return lines;

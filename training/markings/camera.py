@@ -76,7 +76,7 @@ def sample_strip_camera(images: Tensor) -> Camera:
 
 def sample_close_up_camera(images: Tensor) -> Camera:
     scale = sample_log_uniform(images, 0.4, 0.7)
-    is_rotated = sample_bernoulli(images, 0.4)
+    is_rotated = sample_bernoulli(images, 0.55)
     return Camera(
         photo_height=224,
         photo_width=288,

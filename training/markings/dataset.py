@@ -15,7 +15,7 @@ from training.markings.layout import Character, TextLine, generate_sidewall
 from training.markings.sampling import sample_boolean
 
 MAX_LINE_COUNT = 32
-CROPS_PER_CANVAS = 5
+CROPS_PER_CANVAS = 4
 MAX_LABEL_LENGTH = 40
 MIN_LEGIBLE_CAP_HEIGHT_PX = 16
 MARKING_KINDS = ("brand", "size", "tin")

@@ -46,8 +46,6 @@ def build_detector_targets(lines: Tensor, camera: Camera) -> DetectorTargets:
         (centre_y - canvas_y) / cap_height.clamp(min=1),
         cosine.square() - sine.square(),
         2 * sine * cosine,
-        cosine,
-        sine,
     ]
     is_in_range = (height_px >= MIN_CAP_HEIGHT_PX) & (height_px <= MAX_CAP_HEIGHT_PX)
     is_ignored = (distance < 1.5) & ~is_in_range & (height_px > MAX_FINE_PRINT_HEIGHT_PX)
@@ -68,7 +66,5 @@ def compute_detector_loss(outputs: Tensor, targets: DetectorTargets) -> Tensor:
         outputs[:, 1:2], targets.is_marking, cell_weights, reduction="sum"
     )
     errors = (outputs[:, 2:] - targets.geometry) * is_centre
-    shape_loss = (errors[:, :5].abs() * cell_weights).sum()
-    # Squared error shrinks the reading direction towards zero where it is ambiguous.
-    direction_loss = (errors[:, 5:].square() * cell_weights).sum()
-    return (centre_loss + 0.3 * marking_loss + shape_loss + 0.4 * direction_loss) / total_weight
+    shape_loss = (errors.abs() * cell_weights).sum()
+    return (centre_loss + 0.3 * marking_loss + shape_loss) / total_weight

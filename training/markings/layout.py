@@ -140,9 +140,9 @@ def generate_sidewall(font_paths: list[Path]) -> tuple[Relief, list[TextLine]]:
         )
         if sample_boolean(0.4 if cap_height > 36 else 0.08):
             ornaments.add_hatched_panel(relief, top, row_height)
-        if lines and sample_boolean(0.07):
+        if lines and sample_boolean(0.1):
             ornaments.add_repeated_motif(relief, top, row_height)
-        elif not lines or sample_boolean(0.94):
+        elif not lines or sample_boolean(0.88):
             lines += add_text_row(relief, font_paths, top + row_height // 2, cap_height)
         if sample_boolean(0.08):
             ornaments.add_rib(relief, top + random.randrange(row_height))

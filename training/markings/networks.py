@@ -61,7 +61,7 @@ class TextDetector(nn.Module):
     """Predicts text centre lines at stride 4. Input sides must be multiples of 16.
 
     Output channels: centre logit, marking logit, log cap height, log pitch, offset to the centre
-    line in cap heights, cosine and sine of twice the reading angle, cosine and sine of that angle.
+    line in cap heights, cosine and sine of twice the line's angle.
     """
 
     def __init__(self) -> None:
@@ -84,8 +84,8 @@ class TextDetector(nn.Module):
             nn.Upsample(scale_factor=2),
         )
         self.head = build_convolution(32, 32)
-        self.projection = nn.Conv2d(32, 9, 1)
-        self.projection.bias = nn.Parameter(torch.tensor([-2, 0, 3, 3, 0, 0, 0, 0, 0.0]))
+        self.projection = nn.Conv2d(32, 7, 1)
+        self.projection.bias = nn.Parameter(torch.tensor([-2, 0, 3, 3, 0, 0, 0.0]))
 
     def forward(self, images: Tensor) -> Tensor:
         fine = self.stride_4(self.preprocess(images))

@@ -46,7 +46,7 @@ class Optimiser:
         for name, tensor in network.named_parameters():
             if name.startswith("backbone."):
                 # Pretrained layers have no normalisation, so their steps scale with their weights.
-                groups.append({"params": [tensor], "scale": tensor.abs().mean().item() / 2})
+                groups.append({"params": [tensor], "scale": tensor.abs().mean().item()})
             elif tensor.ndim == 4 and tensor.shape[1] > 1 and not name.startswith("projection."):
                 kernels.append(tensor)
             else:

@@ -66,7 +66,9 @@ def add_plate(relief: Relief, left: int, right: int, centre_y: int, height: int)
 
 def add_repeated_motif(relief: Relief, top: int, height: int) -> None:
     """Adds a row of identical shapes, like shoulder blocks, as a hard negative for detection."""
-    motif = cv2.resize(sample_emblem(), (random.randint(height // 3, height) + 4, height))
+    block = np.tril(np.triu(np.full((64, 96), 255, np.uint8), -32), random.randint(0, 96))
+    shape = sample_emblem() if sample_boolean(0.4) else block
+    motif = cv2.resize(shape, (random.randint(height // 3, height) + 4, height))
     motif = np.pad(motif, ((0, 0), (0, random.randint(0, height))))
     coverage = np.tile(motif, (1, CANVAS_WIDTH_PX // motif.shape[1] + 1)).astype(np.uint8)
     relief.mould_shape(coverage, 0, top, sample_letter_moulding(height))

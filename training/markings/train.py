@@ -8,6 +8,7 @@ from statistics import fmean
 import torch
 from torch import Tensor, nn
 from torch.nn import functional
+from torch.optim.swa_utils import AveragedModel, get_ema_multi_avg_fn
 from torch.utils.data import DataLoader
 
 from training.markings.batches import BatchRenderer
@@ -18,7 +19,7 @@ from training.markings.networks import build_network
 from training.markings.optimiser import Optimiser
 
 SPACE_CLASS = ALPHABET.index(" ") + 1
-CENTRE_LOSS_WEIGHT = 0.7
+CENTRE_LOSS_WEIGHT = 0.25
 WARMUP_STEPS = 40
 DECAY_FRACTION = 0.6
 LOG_INTERVAL_STEPS = 50
@@ -34,7 +35,7 @@ def compute_recogniser_batch_loss(
     frame_counts = torch.full((len(labels),), len(log_probabilities))
     label_lengths = labels.count_nonzero(1)
     loss = functional.ctc_loss(
-        log_probabilities, labels, frame_counts, label_lengths, reduction="sum", zero_infinity=True
+        log_probabilities, labels, frame_counts, label_lengths, reduction="none", zero_infinity=True
     )
     # Supervising the frame at each character's centre avoids CTC's slow search for an alignment.
     centre_frames = (
@@ -42,7 +43,9 @@ def compute_recogniser_batch_loss(
     ).long()
     crop_indices = torch.arange(len(labels), device=labels.device)[:, None]
     centre_loss = -log_probabilities[centre_frames, crop_indices, labels] * (labels > SPACE_CLASS)
-    return (loss + CENTRE_LOSS_WEIGHT * centre_loss.sum()) / label_lengths.sum()
+    crop_losses = (loss + CENTRE_LOSS_WEIGHT * centre_loss.sum(1)) / label_lengths.clamp(min=6)
+    # The logarithm limits the gradient of illegible crops, which is mostly noise.
+    return crop_losses.log1p().mean()
 
 
 def compute_detector_batch_loss(
@@ -86,6 +89,7 @@ def main() -> None:
     renderer = BatchRenderer(arguments.data_directory, arguments.device)
     dataset = SidewallDataset(arguments.data_directory / "fonts")
     loader = DataLoader(dataset, arguments.batch_size, num_workers=arguments.worker_count)
+    averaged = AveragedModel(network, multi_avg_fn=get_ema_multi_avg_fn(0.985), use_buffers=True)
     losses: list[float] = []
 
     for step, batch in enumerate(loader, start=1):
@@ -98,12 +102,13 @@ def main() -> None:
         torch.autograd.backward(loss)
         nn.utils.clip_grad_norm_(network.parameters(), 2)
         optimiser.apply_gradients(arguments.learning_rate * schedule)
+        averaged.update_parameters(network)
         losses.append(loss.item())
 
         if step % LOG_INTERVAL_STEPS == 0 or remaining_fraction == 0:
             mean_loss = fmean(losses[-LOG_INTERVAL_STEPS:])
             print(f"step={step} seconds={elapsed_seconds:.0f} loss={mean_loss:.3f}", flush=True)
-            torch.save(network.state_dict(), arguments.checkpoint_path)
+            torch.save(averaged.module.state_dict(), arguments.checkpoint_path)
         if remaining_fraction == 0:
             break
 

@@ -1,27 +1,27 @@
-import { MARKING_FIELDS, type MarkingField, type Region } from '@treadlight/domain/analysis';
+import type { MarkingField, Region } from '@treadlight/domain/analysis';
 
 import { MAX_MATCH_COST } from './lexicon-search';
 import type { LineReading } from './line-reader';
 import type { LinePoint } from './text-detector';
 import config from './text-model-config.json' with { type: 'json' };
 
-/** The evidence that one line of text gives for one value. */
-export interface Observation {
-  field: MarkingField;
+export interface Candidate {
   value: string;
   /** The mean match cost over the line's readings. */
   cost: number;
   region: Region;
 }
 
-const MAX_VALUES_PER_LINE = 6;
+export type LineCandidates = Record<MarkingField, Candidate[]>;
+
+const MAX_CANDIDATES_PER_FIELD = 8;
 
 /** Averages the readings of one line. A reading that lacks a value counts as `MAX_MATCH_COST`. */
 export function combineReadings(
   readings: LineReading[],
   locateColumns: (columns: LinePoint[]) => Region,
-): Observation[] {
-  return MARKING_FIELDS.flatMap((field) => {
+): LineCandidates {
+  function listCandidates(field: MarkingField): Candidate[] {
     const candidates = new Map<string, { cost: number; columns: LinePoint[] }>();
     for (const { matches, columns } of readings) {
       for (const { value, cost, startFrame, endFrame } of matches[field]) {
@@ -35,12 +35,14 @@ export function combineReadings(
     }
     return [...candidates]
       .sort(([, first], [, second]) => first.cost - second.cost)
-      .slice(0, MAX_VALUES_PER_LINE)
-      .map(([value, { cost, columns }]) => ({
-        field,
-        value,
-        cost,
-        region: locateColumns(columns),
-      }));
-  });
+      .slice(0, MAX_CANDIDATES_PER_FIELD)
+      .map(([value, { cost, columns }]) => ({ value, cost, region: locateColumns(columns) }));
+  }
+
+  return {
+    brand: listCandidates('brand'),
+    sizeCode: listCandidates('sizeCode'),
+    loadSpeed: listCandidates('loadSpeed'),
+    dotWeekYear: listCandidates('dotWeekYear'),
+  };
 }
