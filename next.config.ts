@@ -13,6 +13,8 @@ const SECURITY_HEADERS = [
 const nextConfig: NextConfig = {
   agentRules: false,
   poweredByHeader: false,
+  // The server entry logs requests itself.
+  logging: { incomingRequests: false },
   transpilePackages: ['@treadlight/domain'],
   // The server entry creates the database client, so routes must use the same copy of Drizzle.
   serverExternalPackages: ['drizzle-orm', 'rate-limiter-flexible'],
