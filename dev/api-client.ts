@@ -3,7 +3,7 @@ export type ApiResponse = Awaited<ReturnType<typeof readResponse>>;
 
 /** Sends a `FormData` body as multipart and any other as JSON. Never rejects on an HTTP status. */
 export function createApiClient(apiUrl: string, accessToken?: string) {
-  async function send(
+  async function sendRequest(
     method: string,
     path: string,
     body?: unknown,
@@ -17,12 +17,12 @@ export function createApiClient(apiUrl: string, accessToken?: string) {
   }
 
   return {
-    send,
-    get: (path: string) => send('GET', path),
-    post: (path: string, body?: unknown) => send('POST', path, body),
-    put: (path: string, body: unknown) => send('PUT', path, body),
-    patch: (path: string, body: unknown) => send('PATCH', path, body),
-    delete: (path: string) => send('DELETE', path),
+    sendRequest,
+    get: (path: string) => sendRequest('GET', path),
+    post: (path: string, body?: unknown) => sendRequest('POST', path, body),
+    put: (path: string, body: unknown) => sendRequest('PUT', path, body),
+    patch: (path: string, body: unknown) => sendRequest('PATCH', path, body),
+    delete: (path: string) => sendRequest('DELETE', path),
   };
 }
 

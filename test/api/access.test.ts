@@ -45,7 +45,7 @@ async function listUnexpectedResponses(
   for (const route of routes) {
     const resourceId = getResourceId(route.pattern.split('/')[1]);
     const path = route.pattern.replace('[id]', resourceId).replace(/\[\w+\]/g, randomUUID());
-    const { status } = await client.send(
+    const { status } = await client.sendRequest(
       route.method,
       path,
       route.method === 'GET' ? undefined : {},

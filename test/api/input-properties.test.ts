@@ -81,7 +81,7 @@ test.for([
       ...fields,
     }));
     await assertNoServerError(fc.oneof(mutatedBodyArbitrary, fc.jsonValue()), (body) =>
-      user.send(method, path, body),
+      user.sendRequest(method, path, body),
     );
   },
 );

@@ -35,7 +35,7 @@ async function sendAuthRequests(
   email?: string,
 ) {
   const requests = forwardedForValues.map((forwardedFor) =>
-    client.send(
+    client.sendRequest(
       'POST',
       path,
       { email: email ?? createTestEmail(), code: '000000' },

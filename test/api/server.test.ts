@@ -56,7 +56,7 @@ describe('headers', () => {
   test('a preflight from an allowed origin permits the Authorization header', async ({
     backend,
   }) => {
-    const { headers } = await backend.anonymousClient.send('OPTIONS', '/me', undefined, {
+    const { headers } = await backend.anonymousClient.sendRequest('OPTIONS', '/me', undefined, {
       Origin: ALLOWED_ORIGIN,
       'Access-Control-Request-Method': 'DELETE',
       'Access-Control-Request-Headers': 'authorization',
@@ -71,7 +71,7 @@ describe('headers', () => {
   ])(
     'an error response to origin %s allows origin %s',
     async ([origin, expectedOrigin], { backend }) => {
-      const { headers } = await backend.anonymousClient.send('GET', '/me', undefined, {
+      const { headers } = await backend.anonymousClient.sendRequest('GET', '/me', undefined, {
         Origin: origin,
       });
       expect(headers.get('Access-Control-Allow-Origin')).toBe(expectedOrigin);

@@ -9,7 +9,7 @@ import type { TestUser } from '@/test/support/test-user';
 
 const TABLE_NAMES = ['tyre_changes', 'depth_readings', 'checklists', 'confirmations'];
 
-/** Each entry maps the ids from `createRecords` to the arguments of `user.send`. */
+/** Each entry maps the ids from `createRecords` to the arguments of `user.sendRequest`. */
 const REQUESTS = {
   getTyres: ({ vehicleId }) => ['GET', `/vehicles/${vehicleId}/tyres`],
   getTyreHistory: ({ vehicleId }) => [
@@ -59,7 +59,7 @@ beforeAll(async () => {
 afterAll(() => backend.stop());
 
 function sendRequest(user: TestUser, requestName, ids) {
-  return user.send(...REQUESTS[requestName](ids));
+  return user.sendRequest(...REQUESTS[requestName](ids));
 }
 
 /** Creates a vehicle with a standing warning at RL and one row in each of `TABLE_NAMES`. */

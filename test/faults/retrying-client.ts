@@ -23,10 +23,10 @@ export function createRetryingClient(
   const clients = apiUrls.map((apiUrl) => createApiClient(apiUrl, accessToken));
   let requestCount = 0;
 
-  async function send(method: string, path: string, body?: unknown) {
+  async function sendRequest(method: string, path: string, body?: unknown) {
     for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount++) {
       const client = clients[requestCount++ % clients.length];
-      const response = await client.send(method, path, body).catch(() => null);
+      const response = await client.sendRequest(method, path, body).catch(() => null);
       requestLog.push({ method, path, status: response?.status ?? null });
       if (response && response.status < 500) return response;
       await delay(RETRY_DELAY_MS);
@@ -34,5 +34,5 @@ export function createRetryingClient(
     throw new Error(`${method} ${path} failed ${MAX_ATTEMPT_COUNT} times`);
   }
 
-  return { send };
+  return { sendRequest };
 }

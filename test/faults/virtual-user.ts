@@ -29,16 +29,16 @@ export interface WorkloadLog {
 /** Signs up, buys Premium, adds a vehicle and runs one inspection for each of `SCENARIOS` in parallel. */
 export async function runVirtualUser(cluster: Cluster, log: WorkloadLog): Promise<void> {
   const client = createRetryingClient(cluster.apiUrls, log.requests, await signIn(cluster, log));
-  const { user } = getSuccessBody(await client.send('POST', '/me/disclaimer'));
+  const { user } = getSuccessBody(await client.sendRequest('POST', '/me/disclaimer'));
   const receipt = await cluster.backend.store.signReceipt(user.id);
-  getSuccessBody(await client.send('PUT', '/me/entitlement', { receipt }));
+  getSuccessBody(await client.sendRequest('PUT', '/me/entitlement', { receipt }));
   const vehicle = { id: randomUUID(), nickname: 'Family car' };
-  getSuccessBody(await client.send('POST', '/vehicles', vehicle));
+  getSuccessBody(await client.sendRequest('POST', '/vehicles', vehicle));
 
   async function runScenario(scenario: Scenario) {
     const tread = scenario === 'retaken' || scenario === 'unusable' ? UNUSABLE_JPEG : MINIMAL_JPEG;
     const form = buildSubmissionForm(vehicle.id, { tread });
-    const { id } = getSuccessBody(await client.send('POST', '/inspections', form));
+    const { id } = getSuccessBody(await client.sendRequest('POST', '/inspections', form));
     log.acceptedIds.push(id);
 
     const firstResult = await waitForResult(client, id);
@@ -54,9 +54,9 @@ function signIn({ apiUrls, backend }: Cluster, log: WorkloadLog): Promise<string
   const client = createRetryingClient(apiUrls, log.requests);
   const email = createTestEmail();
   return waitUntil(async () => {
-    getSuccessBody(await client.send('POST', '/auth/code', { email }));
+    getSuccessBody(await client.sendRequest('POST', '/auth/code', { email }));
     const code = extractSignInCode(backend.inbox.listMessages(email)[0]);
-    const { body } = await client.send('POST', '/auth/verify', { email, code });
+    const { body } = await client.sendRequest('POST', '/auth/verify', { email, code });
     return body.accessToken;
   }, STEP_TIMEOUT_MS);
 }
@@ -64,21 +64,23 @@ function signIn({ apiUrls, backend }: Cluster, log: WorkloadLog): Promise<string
 function waitForResult(client: RetryingClient, inspectionId: string): Promise<Inspection> {
   return waitUntil(async () => {
     await delay(POLL_INTERVAL_MS);
-    const inspection = getSuccessBody(await client.send('GET', `/inspections/${inspectionId}`));
+    const inspection = getSuccessBody(
+      await client.sendRequest('GET', `/inspections/${inspectionId}`),
+    );
     return inspection.status === 'analysing' ? null : inspection;
   }, STEP_TIMEOUT_MS);
 }
 
 async function retakeTread(client: RetryingClient, inspectionId: string): Promise<Inspection> {
   const form = buildForm({ tread: MINIMAL_JPEG });
-  const response = await client.send('POST', `/inspections/${inspectionId}/retry`, form);
+  const response = await client.sendRequest('POST', `/inspections/${inspectionId}/retry`, form);
   const isRepeat = response.body.code === 'retry_not_allowed';
   if (!isRepeat) getSuccessBody(response);
   return waitForResult(client, inspectionId);
 }
 
 async function deleteInspection(client: RetryingClient, inspectionId: string): Promise<void> {
-  const response = await client.send('DELETE', `/inspections/${inspectionId}`);
+  const response = await client.sendRequest('DELETE', `/inspections/${inspectionId}`);
   const isRepeat = response.body.code === 'not_found';
   if (!isRepeat) getSuccessBody(response);
 }
