@@ -1,0 +1,64 @@
+import type { PhotoStep } from '@treadlight/domain/analysis';
+import { expect, test } from 'vitest';
+
+import { assessCondition } from '@/analysis/assess-condition';
+import { DEFECT_GRADES } from '@/analysis/condition/defect-grades';
+
+const CERTAIN_SCORE = 20;
+const BOX = { x: 0.1, y: 0.2, width: 0.3, height: 0.4 };
+const WRONG_VIEW = { code: 'wrong_view', isBlocking: true, message: 'Wrong view.' };
+const ALL_GRADES = Object.values(DEFECT_GRADES).flatMap((grades) => Object.values(grades).flat());
+
+function createPhoto(step: PhotoStep, scores: Record<string, number>, issues = []) {
+  const evidence = Object.entries(scores).map(([defect, score]) => ({
+    step,
+    defect,
+    score,
+    box: BOX,
+  }));
+  return { step, evidence, issues };
+}
+
+test('a photo with a blocking issue and no defect is unknown', () => {
+  const photo = createPhoto('tread', { worn: -CERTAIN_SCORE }, [WRONG_VIEW]);
+  expect(assessCondition([photo])).toMatchObject([{ area: 'tread', severity: 'unknown' }]);
+});
+
+test('a clear defect is reported although the view is wrong', () => {
+  const photo = createPhoto('sidewall', { bulge: CERTAIN_SCORE }, [WRONG_VIEW]);
+  expect(assessCondition([photo])).toMatchObject([{ area: 'sidewall', severity: 'severe' }]);
+});
+
+test('a bulge in the wheel photo is a sidewall finding outlined on the wheel photo', () => {
+  const photos = [
+    createPhoto('sidewall', { bulge: -CERTAIN_SCORE }),
+    createPhoto('wheel', { bulge: CERTAIN_SCORE }),
+  ];
+  expect(assessCondition(photos)).toMatchObject([
+    { area: 'sidewall', region: { step: 'wheel', ...BOX } },
+  ]);
+});
+
+test('a severe defect outranks a more certain moderate one', () => {
+  const photo = createPhoto('tread', {
+    worn: DEFECT_GRADES.tread.worn[0].minScore,
+    cracked: CERTAIN_SCORE,
+  });
+  expect(assessCondition([photo])).toMatchObject([{ severity: 'severe' }]);
+});
+
+test('a borderline score is moderate and states the doubt', () => {
+  const photo = createPhoto('tread', { worn: DEFECT_GRADES.tread.worn.at(-1).minScore });
+  const [finding] = assessCondition([photo]);
+  expect(finding).toMatchObject({
+    severity: 'moderate',
+    summary: expect.stringContaining('doubt'),
+  });
+  expect(finding.confidence).toBeLessThan(0.6);
+});
+
+test('no summary calls a tyre safe or legal, or gives millimetres', () => {
+  const soundFindings = assessCondition([createPhoto('tread', {}), createPhoto('sidewall', {})]);
+  const summaries = [...ALL_GRADES, ...soundFindings].map(({ summary }) => summary);
+  expect(summaries.join(' ')).not.toMatch(/safe|legal|\d\s*mm/i);
+});
