@@ -3,9 +3,8 @@ import type { Finding, Region } from '@treadlight/domain/analysis';
 import { getEllipseBounds, type SidewallDeflection, type WheelGeometry } from './wheel-geometry';
 
 // A car's weight leaves an inflated tyre 65% to 90% of its sidewall height under the rim.
-const FLAT_HEIGHT_RATIO = 0.5;
-const LOW_HEIGHT_RATIO = 0.62;
-const MIN_LOW_PROBABILITY = 0.75;
+const FLAT_HEIGHT_RATIO = 0.47;
+const LOW_HEIGHT_RATIO = 0.6;
 
 // The standard error was learnt on rendered wheels, so it understates the doubt about a photo.
 const MAX_CONFIDENCE = 0.95;
@@ -27,12 +26,15 @@ export function assessInflation(geometry: WheelGeometry): Finding {
   if (!deflection) return createFinding('unknown', 0, null);
 
   const region = getContactRegion(geometry);
-  const lowProbability = computeProbabilityBelow(deflection, LOW_HEIGHT_RATIO);
-  if (deflection.heightRatio < FLAT_HEIGHT_RATIO)
-    return createFinding('severe', lowProbability, region);
-  if (lowProbability >= MIN_LOW_PROBABILITY)
-    return createFinding('moderate', lowProbability, region);
-  return createFinding('none', 1 - computeProbabilityBelow(deflection, FLAT_HEIGHT_RATIO), region);
+  if (deflection.heightRatio >= LOW_HEIGHT_RATIO) {
+    return createFinding(
+      'none',
+      1 - computeProbabilityBelow(deflection, FLAT_HEIGHT_RATIO),
+      region,
+    );
+  }
+  const severity = deflection.heightRatio < FLAT_HEIGHT_RATIO ? 'severe' : 'moderate';
+  return createFinding(severity, computeProbabilityBelow(deflection, LOW_HEIGHT_RATIO), region);
 }
 
 function createFinding(

@@ -15,7 +15,9 @@ const RAY_ANGLES = Array.from(
 );
 const RAY_STEP_CELLS = 0.25;
 
-const MIN_INLIER_FRACTION = 0.7;
+/** Where the rim borders anything but the sidewall, its edge is that of the arch that hides it. */
+const MIN_EDGE_SIDEWALL_PROBABILITY = 0.3;
+const MIN_INLIER_COUNT = 0.45 * RAY_COUNT;
 const MIN_AXIS_RATIO = 0.3;
 const MIN_RIM_RADIUS_CELLS = 6;
 const MIN_RIM_TO_TYRE_RATIO = 0.35;
@@ -35,9 +37,11 @@ export function fitWheel(segmentation: WheelSegmentation): WheelFit | null {
   const center = findLargestRegionCentroid(segmentation.rim);
   if (!center) return null;
 
-  const rimPoints = traceBoundary(segmentation.rim, center, segmentation.frame);
+  const rimPoints = traceBoundary(segmentation.rim, center, segmentation.frame).filter(
+    (point) => sampleMask(segmentation.sidewall, point) >= MIN_EDGE_SIDEWALL_PROBABILITY,
+  );
   const rimFit = fitEllipse(rimPoints);
-  if (!rimFit || rimFit.inlierCount < MIN_INLIER_FRACTION * rimPoints.length) return null;
+  if (!rimFit || rimFit.inlierCount < MIN_INLIER_COUNT) return null;
 
   const tyrePoints = traceBoundary(segmentation.disc, center, segmentation.frame);
   const tyreFit = fitSimilarEllipse(tyrePoints, rimFit.ellipse);

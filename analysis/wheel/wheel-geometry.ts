@@ -37,7 +37,7 @@ export interface WheelGeometry {
   rim: Ellipse;
   /** The unloaded sidewall's outer edge. It may extend outside the photo. */
   tyre: Ellipse;
-  /** Null when the contact with the ground is outside the photo or hidden. */
+  /** Null when the contact with the ground is outside the photo. */
   deflection: SidewallDeflection | null;
 }
 

@@ -2,8 +2,10 @@ import type { InferenceSession } from 'onnxruntime-node';
 
 import { openModelSession, type InferenceOptions } from '../model-session';
 import type { RgbImage } from '../rgb-image';
+import { estimateDeflection } from './estimate-deflection';
 import { normalisePoint } from './fit-ellipse';
 import { fitWheel } from './fit-wheel';
+import { createLetterbox, mapEllipse } from './letterbox';
 import { segmentWheel } from './segment-wheel';
 import {
   getEllipseBounds,
@@ -22,17 +24,20 @@ export interface WheelLocator {
 }
 
 export async function createWheelLocator(options: InferenceOptions): Promise<WheelLocator> {
-  const session = await openModelSession('wheel-segmenter.onnx', options);
+  const sessions = {
+    segmenter: await openModelSession('wheel-segmenter.onnx', options),
+    deflection: await openModelSession('wheel-deflection.onnx', options),
+  };
   return {
     async locateWheel(image) {
       const { width, height } = image;
-      const wheel = await locateInCrop(session, image, { left: 0, top: 0, width, height });
+      const wheel = await locateInCrop(sessions, image, { left: 0, top: 0, width, height });
       if (!wheel) return null;
 
       const diameter = 2 * Math.max(wheel.tyre.radiusX, wheel.tyre.radiusY);
       if (diameter >= MIN_DIAMETER_FRACTION * Math.max(width, height)) return wheel;
       return locateInCrop(
-        session,
+        sessions,
         image,
         getEllipseBounds(wheel.tyre, image, REFINEMENT_CROP_SCALE),
       );
@@ -41,29 +46,21 @@ export async function createWheelLocator(options: InferenceOptions): Promise<Whe
 }
 
 async function locateInCrop(
-  session: InferenceSession,
+  sessions: Record<'segmenter' | 'deflection', InferenceSession>,
   image: RgbImage,
   crop: Rectangle,
 ): Promise<WheelGeometry | null> {
-  const segmentation = await segmentWheel(session, image, crop);
+  const letterbox = await createLetterbox(image, crop);
+  const segmentation = await segmentWheel(sessions.segmenter, letterbox);
   const fit = fitWheel(segmentation);
   if (!fit) return null;
 
   const rim = mapEllipse(fit.rim, segmentation.frame, crop);
   const tyre = mapEllipse(fit.tyre, segmentation.frame, crop);
-  const deflection = showsLowerSidewall(rim, tyre, image) ? segmentation.deflection : null;
+  const deflection = showsLowerSidewall(rim, tyre, image)
+    ? await estimateDeflection(sessions.deflection, letterbox, crop, tyre)
+    : null;
   return { imageWidth: image.width, imageHeight: image.height, rim, tyre, deflection };
-}
-
-function mapEllipse(ellipse: Ellipse, source: Rectangle, target: Rectangle): Ellipse {
-  const scale = (target.width + target.height) / (source.width + source.height);
-  return {
-    centerX: target.left + ((ellipse.centerX - source.left) * target.width) / source.width,
-    centerY: target.top + ((ellipse.centerY - source.top) * target.height) / source.height,
-    radiusX: scale * ellipse.radiusX,
-    radiusY: scale * ellipse.radiusY,
-    rotationRadians: ellipse.rotationRadians,
-  };
 }
 
 /** True when at least half of the sidewall's height under the rim is inside `image`. */

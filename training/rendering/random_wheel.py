@@ -32,16 +32,16 @@ def sample_paint(random: Generator) -> Vector3:
 
 def sample_tyre(random: Generator) -> Tyre:
     outer_radius = random.uniform(0.29, 0.37)
-    rim_radius = outer_radius * random.triangular(0.47, 0.75, 0.89)
+    rim_radius = outer_radius * random.triangular(0.44, 0.76, 0.89)
     sidewall_height = outer_radius - rim_radius
     # A car's weight compresses an inflated tyre by 1 to 3 cm, whatever its profile.
     inflated_limit = min(0.028, 0.33 * sidewall_height)
-    is_inflated = random.random() < 0.66
+    is_inflated = random.random() < 0.55
     deflections = (
-        (0.002, inflated_limit) if is_inflated else (inflated_limit, 0.82 * sidewall_height)
+        (0.002, inflated_limit) if is_inflated else (inflated_limit, 0.88 * sidewall_height)
     )
     whitewall_start = random.uniform(0.0, 0.35)
-    whitewall_width = random.uniform(0.06, 0.4) if random.random() < 0.05 else 0.0
+    whitewall_width = random.uniform(0.06, 0.4) if random.random() < 0.09 else 0.0
     groove_depth = random.uniform(0.001, 0.011)
     sidewall_dust = sample_log_uniform(random, 0.01, 0.9)
     return Tyre(
@@ -65,7 +65,7 @@ def sample_tyre(random: Generator) -> Tyre:
 
 
 def sample_sidewall_design(random: Generator, tyre: Tyre) -> SidewallDesign:
-    is_painted = random.random() < 0.1
+    is_painted = random.random() < 0.15
     inscription_count = int(random.integers(2, 6))
     inscriptions = tuple(
         Inscription(

@@ -19,7 +19,9 @@ SAMPLE_WIDTH, SAMPLE_HEIGHT = 1200, 1600
 JPEG_QUALITY = 80
 STEERING_ANGLE = 1.0
 
-DAYLIGHT = Lighting((-0.35, 0.6, 0.7), (1.5, 1.48, 1.45), 0.1, sky_colour=(0.92, 1.02, 1.22))
+DAYLIGHT = Lighting(
+    (-0.35, 0.6, 0.7), (1.5, 1.48, 1.45), 0.1, sky_colour=(0.92, 1.02, 1.22), occlusion_exponent=1.7
+)
 WHEEL_CAMERA = Camera((-0.1, 0.17, 1.3), (-0.005, 0.02, 0.1), half_field_tangent=0.4)
 SIDEWALL_CAMERA = Camera((0.01, 0.25, 0.56), (0, 0.245, 0.1), half_field_tangent=0.35, roll=0.06)
 TREAD_CAMERA = Camera(
@@ -126,7 +128,7 @@ def render_picture(renderer: Renderer, scene: Scene, pass_count: int) -> Image.I
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("output_directory", type=Path)
-    parser.add_argument("--pass-count", type=int, default=6)
+    parser.add_argument("--pass-count", type=int, default=4)
     arguments = parser.parse_args()
 
     renderer = Renderer(SAMPLE_WIDTH, SAMPLE_HEIGHT)

@@ -4,7 +4,7 @@ import torch
 from torch import Tensor
 from torch.nn import functional
 
-# Must equal the letterbox colour in analysis/wheel/segment-wheel.ts.
+# Must equal the letterbox colour in analysis/wheel/letterbox.ts.
 PADDING_LEVEL = 128 / 255
 
 
@@ -24,7 +24,7 @@ def sample_smooth_field(batch: Tensor, cell_count: int) -> Tensor:
 
 def create_coordinates(batch: Tensor) -> tuple[Tensor, Tensor]:
     """Returns broadcastable x and y coordinates from -1 to 1."""
-    axis = torch.linspace(-1, 1, batch.shape[-1], device=batch.device)
+    axis = torch.linspace(-1, 1, batch.shape[-1])
     return axis.view(1, 1, 1, -1), axis.view(1, 1, -1, 1)
 
 

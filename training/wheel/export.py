@@ -1,4 +1,4 @@
-"""Exports a checkpoint of the wheel network as the ONNX file that the analysis loads."""
+"""Exports the checkpoints of both wheel networks as the ONNX files that the analysis loads."""
 
 import argparse
 from pathlib import Path
@@ -9,30 +9,46 @@ import torch
 from onnx import helper, numpy_helper
 from torch import Tensor, nn
 
+from training.wheel.augmentation import PADDING_LEVEL
 from training.wheel.dataset import IMAGE_SIZE
-from training.wheel.network import CLASS_COUNT, WheelNetwork
+from training.wheel.deflection_network import DeflectionNetwork, create_crop_grids, sample_planes
+from training.wheel.segmentation_network import CLASS_COUNT, SegmentationNetwork
 
-MIN_COMPRESSED_WEIGHT_COUNT = 16_000
+MIN_COMPRESSED_WEIGHT_COUNT = 13_000
 
 
-class InferenceNetwork(nn.Module):
-    """Takes interleaved 8-bit RGB and returns probabilities."""
+class SegmentationModel(nn.Module):
+    """Maps interleaved 8-bit RGB to the probabilities of rim, sidewall and disc."""
 
-    def __init__(self, network: WheelNetwork) -> None:
+    def __init__(self, checkpoint_path: Path) -> None:
         super().__init__()
-        self.network = network
+        self.network = SegmentationNetwork()
+        self.network.load_state_dict(torch.load(checkpoint_path))
 
-    def forward(self, pixels: Tensor) -> tuple[Tensor, Tensor, Tensor, Tensor]:
-        logits, deflection = self.network(pixels.permute(0, 3, 1, 2).float() / 255)
+    def forward(self, pixels: Tensor) -> tuple[Tensor, Tensor, Tensor]:
+        logits = self.network(pixels.permute(0, 3, 1, 2).float() / 255)
         classes = logits[:, :CLASS_COUNT].softmax(1)
-        ratio_and_error = torch.cat([deflection[:, :1], deflection[:, 1:].exp()], 1)
-        return classes[:, 0], classes[:, 1], logits[:, CLASS_COUNT].sigmoid(), ratio_and_error
+        return classes[:, 0], classes[:, 1], logits[:, CLASS_COUNT].sigmoid()
+
+
+class DeflectionModel(nn.Module):
+    """Crops the tyre and averages the estimates for the crop and its mirror image."""
+
+    def __init__(self, checkpoint_path: Path) -> None:
+        super().__init__()
+        self.network = DeflectionNetwork()
+        self.network.load_state_dict(torch.load(checkpoint_path))
+
+    def forward(self, pixels: Tensor, transform: Tensor) -> Tensor:
+        crop = sample_planes(pixels, create_crop_grids(transform), PADDING_LEVEL)
+        height_ratios, standard_errors, _ = self.network(torch.cat([crop, crop.flip(3)]))
+        return torch.stack([height_ratios.mean(), standard_errors.mean()])
 
 
 def compress_weights(model: onnx.ModelProto) -> None:
     """Stores large kernels as int8 with per-channel scales; ONNX Runtime expands them on load.
 
-    Activations stay float32 because the deflection estimate needs sub-pixel precision.
+    Activations stay float32 because the ellipse fit needs sub-pixel precision.
     """
     for initialiser in list(model.graph.initializer):
         weights = numpy_helper.to_array(initialiser)
@@ -52,26 +68,43 @@ def compress_weights(model: onnx.ModelProto) -> None:
         model.graph.node.insert(0, cast)
 
 
-def main() -> None:
-    parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("checkpoint_path", type=Path)
-    parser.add_argument("model_path", type=Path)
-    arguments = parser.parse_args()
-
-    network = WheelNetwork()
-    network.load_state_dict(torch.load(arguments.checkpoint_path))
+def export_model(
+    module: nn.Module, inputs: dict[str, Tensor], output_names: list[str], model_path: Path
+) -> None:
     torch.onnx.export(
-        InferenceNetwork(network).eval(),
-        (torch.zeros((1, IMAGE_SIZE, IMAGE_SIZE, 3), dtype=torch.uint8),),
-        arguments.model_path,
-        input_names=["pixels"],
-        output_names=["rim", "sidewall", "disc", "deflection"],
+        module.eval(),
+        tuple(inputs.values()),
+        model_path,
+        input_names=list(inputs),
+        output_names=output_names,
         opset_version=17,
         dynamo=False,
     )
-    model = onnx.load(arguments.model_path)
+    model = onnx.load(model_path)
     compress_weights(model)
-    onnx.save(model, arguments.model_path)
+    onnx.save(model, model_path)
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("segmentation_checkpoint", type=Path)
+    parser.add_argument("deflection_checkpoint", type=Path)
+    parser.add_argument("model_directory", type=Path)
+    arguments = parser.parse_args()
+
+    pixels = torch.zeros((1, IMAGE_SIZE, IMAGE_SIZE, 3), dtype=torch.uint8)
+    export_model(
+        SegmentationModel(arguments.segmentation_checkpoint),
+        {"pixels": pixels},
+        ["rim", "sidewall", "disc"],
+        arguments.model_directory / "wheel-segmenter.onnx",
+    )
+    export_model(
+        DeflectionModel(arguments.deflection_checkpoint),
+        {"pixels": pixels, "transform": torch.eye(2, 3)},
+        ["deflection"],
+        arguments.model_directory / "wheel-deflection.onnx",
+    )
 
 
 if __name__ == "__main__":

@@ -45,16 +45,18 @@ def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("output_path", type=Path)
     parser.add_argument("--record-count", type=int, default=20_000)
+    parser.add_argument("--first-seed", type=int, default=0)
     parser.add_argument("--timeout-seconds", type=float, default=float("inf"))
     parser.add_argument("--process-count", type=int, default=multiprocessing.cpu_count())
     arguments = parser.parse_args()
 
+    seeds = range(arguments.first_seed, arguments.first_seed + arguments.record_count)
     deadline = time.monotonic() + arguments.timeout_seconds
     with (
         multiprocessing.get_context("spawn").Pool(arguments.process_count) as pool,
         arguments.output_path.open("wb") as output,
     ):
-        for record in pool.imap(render_record, range(arguments.record_count)):
+        for record in pool.imap(render_record, seeds):
             output.write(record)
             if time.monotonic() > deadline:
                 break

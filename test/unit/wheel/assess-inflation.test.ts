@@ -24,7 +24,6 @@ describe('assessInflation', () => {
   it.each([
     [0.3, 0.05, 'severe'],
     [0.54, 0.04, 'moderate'],
-    [0.56, 0.2, 'none'],
     [0.68, 0.05, 'none'],
   ])(
     'rates height ratio %d with standard error %d as %s',
@@ -34,6 +33,11 @@ describe('assessInflation', () => {
       );
     },
   );
+
+  it('gives an uncertain estimate a low confidence', () => {
+    const finding = assessInflation(createGeometry({ heightRatio: 0.56, standardError: 0.25 }));
+    expect(finding.confidence).toBeLessThan(0.6);
+  });
 
   it('is unknown when the deflection was not measured', () => {
     expect(assessInflation(createGeometry(null))).toMatchObject({

@@ -97,6 +97,8 @@ Material computeGroundMaterial(vec3 point, vec3 colour) {
     albedo *= (0.75 + 0.5 * hashCell(vec3(floor(slab), 5.0))) * mix(0.25, 1.0, smoothstep(0.002, 0.006, min(jointDistance.x, jointDistance.y)));
   }
   if (abs(plan.y - ground.line_offset) < 0.5 * ground.line_width && stone.z < 0.5 + stains) albedo = vec3(0.62, 0.61, 0.56);
+  // Three cones are too few to resolve the shadow in the wedge under the tyre.
+  albedo *= mix(0.2, 1.0, smoothstep(0.0, 0.025 * lighting.occlusion_exponent, measureCarcass(convertToWheelSpace(point))));
   return Material(min(albedo, 0.85), 0.8, 0.0, -0.7 * ground.grain_contrast * vec3(stone.x, 0.0, stone.y));
 }
 

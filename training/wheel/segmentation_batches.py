@@ -30,18 +30,14 @@ class Batch:
     """Samples are ordered: wheels, things that are not wheels, photos of rubber."""
 
     images: Tensor
-    # Coverage of the letterboxed frame; the padding is not scored.
-    frames: Tensor
     # For all samples except the photos of rubber, where only the absence of a rim is known.
     masks: Tensor
-    # For the wheels alone.
-    height_ratios: Tensor
 
 
-def load_photo_stack(photos: list[Photo], device: torch.device) -> Tensor:
+def load_photo_stack(photos: list[Photo]) -> Tensor:
     size = (IMAGE_SIZE, IMAGE_SIZE)
     stack = [cv2.resize(load_pixels(p, "RGB"), size, interpolation=cv2.INTER_AREA) for p in photos]
-    return torch.from_numpy(np.stack(stack)).to(device)
+    return torch.from_numpy(np.stack(stack))
 
 
 def convert_to_planes(pixels: Tensor) -> Tensor:
@@ -49,7 +45,7 @@ def convert_to_planes(pixels: Tensor) -> Tensor:
 
 
 def sample_crops(stack: Tensor, count: int) -> Tensor:
-    images = convert_to_planes(stack[torch.randint(len(stack), (count,), device=stack.device)])
+    images = convert_to_planes(stack[torch.randint(len(stack), (count,))])
     return warp_batch(images, sample_uniform(images, 0.9, 2), torch.pi, padding_mode="reflection")
 
 
@@ -95,17 +91,16 @@ def draw_round_objects(photos: Tensor) -> Tensor:
 
 
 class BatchSampler:
-    def __init__(self, dataset_path: Path, photo_directory: Path, device: torch.device) -> None:
+    def __init__(self, dataset_path: Path, photo_directory: Path) -> None:
         records = np.memmap(dataset_path, RECORD_TYPE, mode="c")
-        self._pixels = torch.from_numpy(records["pixels"]).to(device)
-        self._masks = torch.from_numpy(records["masks"]).to(device)
-        self._height_ratios = torch.from_numpy(records["height_ratio"]).to(device)
+        self._pixels = torch.from_numpy(records["pixels"])
+        self._masks = torch.from_numpy(records["masks"])
         photos = read_training_photos(photo_directory)
-        self._objects = load_photo_stack([p for p in photos if p.label == "not-a-tyre"], device)
-        self._rubber = load_photo_stack([p for p in photos if p.source in RUBBER_SOURCES], device)
+        self._objects = load_photo_stack([p for p in photos if p.label == "not-a-tyre"])
+        self._rubber = load_photo_stack([p for p in photos if p.source in RUBBER_SOURCES])
 
     def sample_batch(self, wheel_count: int) -> Batch:
-        indices = torch.randint(len(self._pixels), (wheel_count,), device=self._pixels.device)
+        indices = torch.randint(len(self._pixels), (wheel_count,))
         wheel_masks = convert_to_planes(self._masks[indices])
         renders = convert_to_planes(self._pixels[indices])
         wheels = mix_in_photos(renders, wheel_masks, sample_crops(self._objects, wheel_count))
@@ -117,4 +112,4 @@ class BatchSampler:
         masks[:wheel_count] = wheel_masks
         images, masks, frames = reframe_batch(images, masks)
         images = frames * vary_appearance(images) + (1 - frames) * PADDING_LEVEL
-        return Batch(images, frames, masks[: -len(rubber)], self._height_ratios[indices])
+        return Batch(images, (frames * masks)[: -len(rubber)])

@@ -1,4 +1,4 @@
-"""A U-Net on a truncated EfficientNet-Lite0, with a regression head for the tyre's deflection."""
+"""A U-Net on a truncated EfficientNet-Lite0 that segments a wheel."""
 
 from itertools import pairwise
 
@@ -7,26 +7,22 @@ from torch import Tensor, nn
 from torch.nn import functional
 
 from training.common.backbone import IMAGENET_MEAN, IMAGENET_STD, LITE0, load_pretrained_backbone
-from training.wheel.deflection_head import DeflectionHead
 
 # Logits 0 to 3 are the exclusive classes rim, sidewall, tread and background. Logit 4 is the
 # unloaded tyre disc, which includes the parts that the arch hides or the ground flattens.
 CLASS_COUNT = 4
 MASK_COUNT = CLASS_COUNT + 1
-FROZEN_STAGE_COUNT = 3
 SKIP_STAGE_INDICES = (4, 2, 1, 0)
 DECODER_CHANNELS = (192, 96, 48, 32, 16)
 
 
-def create_layer(input_channels: int, output_channels: int, kernel_size: int) -> nn.Sequential:
+def create_layer(
+    input_channels: int, output_channels: int, kernel_size: int = 3, stride: int = 1
+) -> nn.Sequential:
     convolution = nn.Conv2d(
-        input_channels, output_channels, kernel_size, padding=kernel_size // 2, bias=False
+        input_channels, output_channels, kernel_size, stride, padding=kernel_size // 2, bias=False
     )
     return nn.Sequential(convolution, nn.BatchNorm2d(output_channels), nn.ReLU(inplace=True))
-
-
-def convert_to_probabilities(logits: Tensor) -> Tensor:
-    return torch.cat([logits[:, :CLASS_COUNT].softmax(1), logits[:, CLASS_COUNT:].sigmoid()], 1)
 
 
 class DecoderStage(nn.Module):
@@ -43,8 +39,8 @@ class DecoderStage(nn.Module):
         return refined
 
 
-class WheelNetwork(nn.Module):
-    """Maps RGB in [0, 1] to half-resolution mask logits and (height ratio, log standard error)."""
+class SegmentationNetwork(nn.Module):
+    """Maps RGB in [0, 1] to half-resolution mask logits."""
 
     def __init__(self) -> None:
         super().__init__()
@@ -63,17 +59,14 @@ class WheelNetwork(nn.Module):
             )
         )
         self.mask_head = nn.Conv2d(DECODER_CHANNELS[-1], MASK_COUNT, 1)
-        self.deflection_head = DeflectionHead(sum(DECODER_CHANNELS[1:3]), MASK_COUNT)
 
-    def forward(self, images: Tensor) -> tuple[Tensor, Tensor]:
+    def forward(self, images: Tensor) -> Tensor:
         features = self.stem((images - self.mean) / self.deviation)
         stage_outputs = []
         for stage in self.stages:
             features = stage(features)
             stage_outputs.append(features)
-        decoder_outputs = []
         for stage_index, decoder_stage in zip(SKIP_STAGE_INDICES, self.decoder, strict=True):
             features = decoder_stage(features, stage_outputs[stage_index])
-            decoder_outputs.append(features)
-        logits = self.mask_head(features).float()
-        return logits, self.deflection_head(convert_to_probabilities(logits), decoder_outputs[:2])
+        logits: Tensor = self.mask_head(features)
+        return logits
