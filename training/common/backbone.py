@@ -65,7 +65,10 @@ class InvertedResidual(nn.Module):
         super().__init__()
         is_first_block = input_channels == STEM_CHANNELS
         hidden_channels = input_channels if is_first_block else input_channels * 6
-        expansion = [*create_convolution(input_channels, hidden_channels, 1), nn.ReLU6(inplace=True)]
+        expansion = [
+            *create_convolution(input_channels, hidden_channels, 1),
+            nn.ReLU6(inplace=True),
+        ]
         self.layers = nn.Sequential(
             *([] if is_first_block else expansion),
             *create_convolution(
@@ -95,7 +98,9 @@ class EfficientNetLite(nn.Module):
 
     def __init__(self, variant: Variant) -> None:
         super().__init__()
-        self.stem = nn.Sequential(*create_convolution(3, STEM_CHANNELS, 3, stride=2), nn.ReLU6(inplace=True))
+        self.stem = nn.Sequential(
+            *create_convolution(3, STEM_CHANNELS, 3, stride=2), nn.ReLU6(inplace=True)
+        )
         self.stages = nn.Sequential()
         input_channels = STEM_CHANNELS
         for channels, depth, kernel_size, stride in zip(

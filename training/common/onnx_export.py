@@ -40,7 +40,7 @@ def export_quantised_model(
             (calibration_inputs[0],),
             float_path,
             input_names=[input_name],
-            output_names=output_names,
+            output_names=list(output_names),
             dynamic_axes={input_name: dynamic_input_axes or {}},
             opset_version=17,
             dynamo=False,

@@ -1,5 +1,8 @@
 """A fully convolutional network that maps a greyscale photo to a logit map per channel."""
 
+from collections.abc import Sequence
+from pathlib import Path
+
 import torch
 from torch import Tensor, nn
 from torch.nn import functional
@@ -41,7 +44,7 @@ def scale_convolution(convolution: nn.Conv2d, gain: Tensor) -> nn.Conv2d:
 
 
 def fold_batch_normalisation(layers: nn.Sequential) -> None:
-    """Merges each normalisation into its convolution, which halves the training time on a CPU."""
+    """Merges each normalisation into its convolution, which speeds up training on a CPU."""
     for index, layer in enumerate(layers):
         previous = layers[index - 1]
         if isinstance(layer, nn.BatchNorm2d) and isinstance(previous, nn.Conv2d):
@@ -85,6 +88,12 @@ class DefectNetwork(nn.Module):
             nn.Conv2d(HEAD_CHANNELS, HEAD_CHANNELS, 3, padding=1),
             nn.ReLU(),
             nn.Conv2d(HEAD_CHANNELS, len(CHANNELS), 1),
+        )
+
+    def load_mean_weights(self, paths: Sequence[Path]) -> None:
+        states = [torch.load(path) for path in paths]
+        self.load_state_dict(
+            {name: torch.stack([state[name] for state in states]).mean(dim=0) for name in states[0]}
         )
 
     def forward(self, pixels: Tensor) -> Tensor:

@@ -1,4 +1,4 @@
-"""Quantises trained defect weights and writes the ONNX file that the analysis loads."""
+"""Averages and quantises trained defect weights into the ONNX file that the analysis loads."""
 
 import argparse
 from pathlib import Path
@@ -17,12 +17,12 @@ CALIBRATION_CROP_COUNT = 48
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("photo_directory", type=Path)
-    parser.add_argument("--weights", type=Path, default=Path("training/work/defects.pt"))
+    parser.add_argument("--weights", type=Path, nargs="+", required=True)
     parser.add_argument("--output", type=Path, default=Path("analysis/models/defects.onnx"))
     arguments = parser.parse_args()
 
     network = DefectNetwork()
-    network.load_state_dict(torch.load(arguments.weights))
+    network.load_mean_weights(arguments.weights)
     photos = read_training_photos(arguments.photo_directory)[::20]
     crops = DefectDataset(photos, SOURCE_WEIGHTS, CALIBRATION_CROP_COUNT, seed=0)
     export_quantised_model(

@@ -15,7 +15,7 @@ from training.condition.defect_network import DefectNetwork
 from training.condition.photos import FOLD_COUNT, Pixels, read_training_photos
 
 BATCH_SIZE = 12
-HEAD_LEARNING_RATE_FACTOR = 3
+HEAD_LEARNING_RATE = 1.2e-3
 LOG_INTERVAL_STEPS = 50
 
 SOURCE_WEIGHTS: dict[str, float] = {
@@ -44,7 +44,7 @@ def create_optimiser(network: DefectNetwork, learning_rate: float) -> torch.opti
     head = nn.ModuleList([network.middle_projection, network.late_projection, network.head])
     parameter_groups = [
         {"params": backbone.parameters(), "lr": learning_rate},
-        {"params": head.parameters(), "lr": HEAD_LEARNING_RATE_FACTOR * learning_rate},
+        {"params": head.parameters(), "lr": HEAD_LEARNING_RATE},
     ]
     return torch.optim.AdamW(parameter_groups, betas=(0.9, 0.99), fused=True)
 
@@ -52,18 +52,19 @@ def create_optimiser(network: DefectNetwork, learning_rate: float) -> torch.opti
 def train_network(
     network: DefectNetwork, loader: DataLoader[tuple[Pixels, CellLabels]], learning_rate: float
 ) -> None:
-    network.train().early_stages.eval()
+    device = "cuda" if torch.cuda.is_available() else "cpu"
+    network.to(device).train().early_stages.eval()
     optimiser = create_optimiser(network, learning_rate)
     schedule = torch.optim.lr_scheduler.OneCycleLR(
         optimiser,
         max_lr=[group["lr"] for group in optimiser.param_groups],
         total_steps=len(loader),
-        pct_start=0.08,
+        pct_start=0.02,
         anneal_strategy="linear",
     )
     mean_loss = 0.0
     for step, (crops, labels) in enumerate(loader, start=1):
-        loss = compute_defect_loss(network(crops), labels)
+        loss = compute_defect_loss(network(crops.to(device)), labels.to(device))
         optimiser.zero_grad()
         torch.autograd.backward(loss)
         nn.utils.clip_grad_norm_(network.parameters(), 2)
@@ -79,9 +80,9 @@ def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("photo_directories", type=Path, nargs="+")
     parser.add_argument("--output", type=Path, default=Path("training/work/defects.pt"))
-    parser.add_argument("--steps", type=int, default=2400)
-    parser.add_argument("--initial-weights", type=Path)
-    parser.add_argument("--learning-rate", type=float, default=4e-4)
+    parser.add_argument("--steps", type=int, default=1300)
+    parser.add_argument("--initial-weights", type=Path, nargs="+", help="averaged if several")
+    parser.add_argument("--learning-rate", type=float, default=5e-5)
     parser.add_argument("--held-out-fold", type=int, choices=range(FOLD_COUNT))
     parser.add_argument("--workers", type=int, default=0)
     parser.add_argument("--seed", type=int, default=0)
@@ -93,7 +94,7 @@ def main() -> None:
     torch.manual_seed(0)
     network = DefectNetwork()
     if arguments.initial_weights:
-        network.load_state_dict(torch.load(arguments.initial_weights))
+        network.load_mean_weights(arguments.initial_weights)
     photos = [
         photo
         for directory in arguments.photo_directories
@@ -105,7 +106,7 @@ def main() -> None:
     loader = DataLoader(dataset, BATCH_SIZE, num_workers=arguments.workers)
     train_network(network, loader, arguments.learning_rate)
     arguments.output.parent.mkdir(parents=True, exist_ok=True)
-    torch.save(network.state_dict(), arguments.output)
+    torch.save(network.cpu().state_dict(), arguments.output)
 
 
 if __name__ == "__main__":
