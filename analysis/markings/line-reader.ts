@@ -1,3 +1,5 @@
+import { MARKING_FIELDS, type MarkingField } from '@treadlight/domain/analysis';
+
 import type { InferenceOptions } from '../model-session';
 import { countConfidentFrames } from './ctc-frames';
 import { type FieldMatches, findFieldMatches } from './field-matches';
@@ -15,12 +17,18 @@ export interface LineReading {
   columns: LinePoint[];
 }
 
+interface OrientedLine {
+  points: LinePoint[];
+  reading: LineReading;
+}
+
 const MAX_STRIP_LINE_COUNT = 28;
 const MAX_CLOSE_UP_LINE_COUNT = 10;
 const MAX_UPRIGHT_COST = 2;
 const MAX_REREAD_COST = 7;
+const MAX_REREAD_LINES_PER_FIELD = 2;
 const KEPT_READING_COUNT = 3;
-// On photos the detector overestimates cap height and pitch by about a tenth.
+// Tune-split photos read best at about nine tenths of the detected cap height and pitch.
 const DEFAULT_VARIANT: CropVariant = { heightScale: 0.88, pitchScale: 0.87, verticalShift: 0 };
 const REREAD_VARIANTS: CropVariant[] = [
   { heightScale: 1, pitchScale: 1, verticalShift: 0 },
@@ -40,8 +48,20 @@ function computePriority(line: TextLine): number {
   );
 }
 
-function getLowestCost({ matches }: LineReading): number {
-  return Math.min(...Object.values(matches).flatMap((list) => list.map((match) => match.cost)));
+function getLowestCost({ matches }: LineReading, fields: readonly MarkingField[]): number {
+  return Math.min(...fields.flatMap((field) => matches[field].map((match) => match.cost)));
+}
+
+/** Returns the lines with the cheapest candidates of each field, which bounds the time per photo. */
+function selectLinesToReread(lines: OrientedLine[]): Set<OrientedLine> {
+  const selectedLines = MARKING_FIELDS.flatMap((field) => {
+    const getCost = ({ reading }: OrientedLine) => getLowestCost(reading, [field]);
+    return lines
+      .filter((line) => getCost(line) <= MAX_REREAD_COST)
+      .sort((first, second) => getCost(first) - getCost(second))
+      .slice(0, MAX_REREAD_LINES_PER_FIELD);
+  });
+  return new Set(selectedLines);
 }
 
 export async function createLineReader(options: InferenceOptions) {
@@ -61,7 +81,8 @@ export async function createLineReader(options: InferenceOptions) {
   /** Reads the line the other way up as well, and keeps the more legible orientation. */
   async function orientLine(pyramid: ImagePyramid, points: LinePoint[], isUpright: boolean) {
     const reading = await readLine(pyramid, points, DEFAULT_VARIANT);
-    if (isUpright || getLowestCost(reading) <= MAX_UPRIGHT_COST) return { points, reading };
+    if (isUpright || getLowestCost(reading, MARKING_FIELDS) <= MAX_UPRIGHT_COST)
+      return { points, reading };
 
     const reversedPoints = reversePoints(points);
     const reversedReading = await readLine(pyramid, reversedPoints, DEFAULT_VARIANT);
@@ -77,10 +98,11 @@ export async function createLineReader(options: InferenceOptions) {
       .sort((first, second) => computePriority(second) - computePriority(first))
       .slice(0, isUpright ? MAX_STRIP_LINE_COUNT : MAX_CLOSE_UP_LINE_COUNT);
 
+    const orientedLines: OrientedLine[] = [];
+    for (const line of lines) orientedLines.push(await orientLine(pyramid, line.points, isUpright));
+
     const readingsByLine: LineReading[][] = [];
-    for (const line of lines) {
-      const { points, reading } = await orientLine(pyramid, line.points, isUpright);
-      if (getLowestCost(reading) > MAX_REREAD_COST) continue;
+    for (const { points, reading } of selectLinesToReread(orientedLines)) {
       const readings = [reading];
       for (const variant of REREAD_VARIANTS) {
         readings.push(await readLine(pyramid, points, variant));

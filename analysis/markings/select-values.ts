@@ -19,8 +19,8 @@ export type SelectedValues = Record<MarkingField, SelectedValue | null>;
  */
 const THRESHOLDS: Record<MarkingField, { absenceCost: number; minLogOdds: number }> = {
   brand: { absenceCost: 8, minLogOdds: 1 },
-  sizeCode: { absenceCost: 8, minLogOdds: 2 },
-  loadSpeed: { absenceCost: 6, minLogOdds: 2.2 },
+  sizeCode: { absenceCost: 8, minLogOdds: 2.4 },
+  loadSpeed: { absenceCost: 6, minLogOdds: 2.4 },
   dotWeekYear: { absenceCost: 7, minLogOdds: 3 },
 };
 

@@ -28,6 +28,11 @@ describe('readMarkings', () => {
     expect(await readCloseUp(openSidewall())).toMatchObject(SIDEWALL_VALUES);
   });
 
+  it('reads the date of a worn, dusty tyre', async () => {
+    const markings = await readCloseUp(sharp(getSamplePath('worn', 'sidewall')));
+    expect(markings.dotWeekYear).toBe('0315');
+  });
+
   it.each([90, 180, 320])('reads a close-up rotated by %i degrees', async (angle) => {
     expect(await readCloseUp(openSidewall().rotate(angle))).toMatchObject(SIDEWALL_VALUES);
   });

@@ -8,7 +8,7 @@ from statistics import fmean
 import torch
 from torch import Tensor, nn
 from torch.nn import functional
-from torch.optim.swa_utils import AveragedModel, get_ema_multi_avg_fn
+from torch.optim.swa_utils import AveragedModel
 from torch.utils.data import DataLoader
 
 from training.markings.batches import BatchRenderer
@@ -22,6 +22,7 @@ SPACE_CLASS = ALPHABET.index(" ") + 1
 CENTRE_LOSS_WEIGHT = 0.25
 WARMUP_STEPS = 40
 DECAY_FRACTION = 0.6
+AVERAGE_DECAY = 0.985
 LOG_INTERVAL_STEPS = 50
 
 
@@ -38,14 +39,13 @@ def compute_recogniser_batch_loss(
         log_probabilities, labels, frame_counts, label_lengths, reduction="none", zero_infinity=True
     )
     # Supervising the frame at each character's centre avoids CTC's slow search for an alignment.
-    centre_frames = (
-        (samples.positions.flatten(0, 1) + 0.5) * (len(log_probabilities) - 0.01)
-    ).long()
+    positions = (samples.positions.flatten(0, 1) + 0.5) * len(log_probabilities)
+    centre_frames = positions.long().clamp(max=len(log_probabilities) - 1)
     crop_indices = torch.arange(len(labels), device=labels.device)[:, None]
     centre_loss = -log_probabilities[centre_frames, crop_indices, labels] * (labels > SPACE_CLASS)
     crop_losses = (loss + CENTRE_LOSS_WEIGHT * centre_loss.sum(1)) / label_lengths.clamp(min=6)
     # The logarithm limits the gradient of illegible crops, which is mostly noise.
-    return crop_losses.log1p().mean()
+    return torch.log1p(crop_losses).mean()
 
 
 def compute_detector_batch_loss(
@@ -61,6 +61,10 @@ BATCH_LOSSES = {
     "detector": compute_detector_batch_loss,
     "recogniser": compute_recogniser_batch_loss,
 }
+
+
+def update_moving_average(average: Tensor, current: Tensor, _count: Tensor | int) -> Tensor:
+    return average + (1 - AVERAGE_DECAY) * (current - average)
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -89,7 +93,7 @@ def main() -> None:
     renderer = BatchRenderer(arguments.data_directory, arguments.device)
     dataset = SidewallDataset(arguments.data_directory / "fonts")
     loader = DataLoader(dataset, arguments.batch_size, num_workers=arguments.worker_count)
-    averaged = AveragedModel(network, multi_avg_fn=get_ema_multi_avg_fn(0.985), use_buffers=True)
+    averaged = AveragedModel(network, avg_fn=update_moving_average, use_buffers=True)
     losses: list[float] = []
 
     for step, batch in enumerate(loader, start=1):
