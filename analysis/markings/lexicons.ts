@@ -10,8 +10,16 @@ import { buildLexicon, type LexiconEntry } from './lexicon-search';
 import modelNamesByBrand from './model-names.json' with { type: 'json' };
 import { computeSizePriorCost } from './value-priors';
 
-// Brands that are also ordinary sidewall words or parts of other manufacturers' model names.
-const AMBIGUOUS_BRANDS = ['Federal', 'Formula', 'General', 'Imperial', 'Infinity', 'Radar'];
+// Brands that resemble ordinary sidewall words or parts of other manufacturers' model names.
+const AMBIGUOUS_BRANDS = [
+  'Federal',
+  'Formula',
+  'General',
+  'GT Radial',
+  'Imperial',
+  'Infinity',
+  'Radar',
+];
 const SHORT_BRAND_COST = 5.5;
 const FRAGMENT_COST = 1;
 

@@ -18,9 +18,9 @@ export type SelectedValues = Record<MarkingField, SelectedValue | null>;
  * candidate. A value below `minLogOdds` is left blank.
  */
 const THRESHOLDS: Record<MarkingField, { absenceCost: number; minLogOdds: number }> = {
-  brand: { absenceCost: 8, minLogOdds: 1 },
+  brand: { absenceCost: 8, minLogOdds: 2.4 },
   sizeCode: { absenceCost: 8, minLogOdds: 2.4 },
-  loadSpeed: { absenceCost: 6, minLogOdds: 2.4 },
+  loadSpeed: { absenceCost: 6, minLogOdds: 2.9 },
   dotWeekYear: { absenceCost: 7, minLogOdds: 3 },
 };
 

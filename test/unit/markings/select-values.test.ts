@@ -105,7 +105,7 @@ describe('recognised brand', () => {
     expect(interpretLines(line).markings.brand).toBe(expected);
   });
 
-  it.each(['TOYOTA', 'RADIAL', 'STONE', 'GOOD'])('is not found in %s', (line) => {
+  it.each(['TOYOTA', 'RADIAL', '82T RADIAL', 'STONE', 'GOOD'])('is not found in %s', (line) => {
     expect(interpretLines(line).markings.brand).toBeNull();
   });
 });
