@@ -3,6 +3,7 @@ import { PHOTO_STEPS, type Finding, type PhotoStep } from '@treadlight/domain/an
 import {
   findCloseUpEvidence,
   findWheelEvidence,
+  OVERVIEW_SIDE_PX,
   type DefectEvidence,
 } from './condition/defect-evidence';
 import { convertToGrey, type GreyImage } from './grey-image';
@@ -63,19 +64,20 @@ async function decodeAndMeasurePhoto(
     throw new Error(`Cannot decode the ${step} photo: ${cause.message}`, { cause });
   });
   const greyImage = convertToGrey(image);
-  const [measurements, views, wheel] = await Promise.all([
+  const [measurements, view, overview, wheel] = await Promise.all([
     stages.measurePhoto(greyImage),
     stages.classifyView(image),
+    stages.detectDefects(greyImage, OVERVIEW_SIDE_PX),
     step === 'tread' ? null : stages.locateWheel(image),
   ]);
   const inflation = step === 'wheel' && wheel ? assessInflation(wheel) : undefined;
-  return { step, image, greyImage, measurements, views, wheel, inflation };
+  return { step, image, greyImage, measurements, view, overview, wheel, inflation };
 }
 
 async function findEvidence(
   stages: AnalysisStages,
-  { step, greyImage, wheel }: MeasuredPhoto,
+  { step, greyImage, overview, wheel }: MeasuredPhoto,
 ): Promise<DefectEvidence[]> {
-  if (step !== 'wheel') return findCloseUpEvidence(stages, step, greyImage);
-  return wheel ? findWheelEvidence(stages, greyImage, wheel) : [];
+  if (step !== 'wheel') return findCloseUpEvidence(stages, step, greyImage, overview);
+  return wheel ? findWheelEvidence(overview, wheel) : [];
 }

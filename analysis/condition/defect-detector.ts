@@ -5,7 +5,8 @@ import { getFloatOutput, openModelSession, type InferenceOptions } from '../mode
 import { createDefectMap, type DefectMap } from './defect-map';
 
 export type Defect = 'worn' | 'cracked' | 'bulge';
-export type DefectMaps = Record<Defect, DefectMap>;
+/** The `tyre` map is high wherever the network recognises a tyre, sound or not. */
+export type DefectMaps = Record<Defect | 'tyre', DefectMap>;
 
 export interface DefectDetector {
   /** Runs the network on `image` resized to an area of about `sidePx` squared. */
@@ -30,7 +31,12 @@ export async function createDefectDetector(options: InferenceOptions): Promise<D
       const cellCount = (columnCount * height) / OUTPUT_STRIDE_PX;
       const readChannel = (index: number) =>
         createDefectMap(logits.subarray(index * cellCount, (index + 1) * cellCount), columnCount);
-      return { worn: readChannel(0), cracked: readChannel(1), bulge: readChannel(2) };
+      return {
+        worn: readChannel(0),
+        cracked: readChannel(1),
+        bulge: readChannel(2),
+        tyre: readChannel(3),
+      };
     },
   };
 }

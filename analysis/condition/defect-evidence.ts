@@ -1,9 +1,9 @@
 import type { PhotoStep } from '@treadlight/domain/analysis';
 
-import type { GreyImage } from '../grey-image';
+import { computeWorkingSize, resizeGreyImage, type GreyImage } from '../grey-image';
 import { normalisePoint } from '../wheel/fit-ellipse';
 import type { Ellipse, Point, WheelGeometry } from '../wheel/wheel-geometry';
-import type { Defect, DefectDetector } from './defect-detector';
+import type { Defect, DefectDetector, DefectMaps } from './defect-detector';
 import { computePeakScore, findPeakBox, type Box, type DefectMap } from './defect-map';
 
 export interface DefectEvidence {
@@ -15,43 +15,55 @@ export interface DefectEvidence {
 }
 
 /** Wear and bulges show in a tyre's overall shape; hairline cracks need more pixels. */
-const OVERVIEW_SIDE_PX = 384;
-const DETAIL_SIDE_PX = 768;
-const WHEEL_SIDE_PX = 448;
+export const OVERVIEW_SIDE_PX = 352;
+const TRANSPOSED_SIDE_PX = 288;
+const DETAIL_SIDE_PX = 704;
 
-const PEAK_CELL_COUNTS: Record<Defect, number> = { worn: 48, cracked: 48, bulge: 6 };
+const PEAK_CELL_COUNTS: Record<Defect, number> = { worn: 64, cracked: 48, bulge: 4 };
 
+/** Wear and bulges are scored at two sizes and orientations, which steadies their scores. */
 export async function findCloseUpEvidence(
   { detectDefects }: DefectDetector,
   step: 'tread' | 'sidewall',
   image: GreyImage,
+  overview: DefectMaps,
 ): Promise<DefectEvidence[]> {
-  const [overview, detail] = await Promise.all([
-    detectDefects(image, OVERVIEW_SIDE_PX),
+  const reduced = await resizeGreyImage(image, computeWorkingSize(image, TRANSPOSED_SIDE_PX));
+  const [transposed, detail] = await Promise.all([
+    detectDefects(transposeImage(reduced), TRANSPOSED_SIDE_PX),
     detectDefects(image, DETAIL_SIDE_PX),
   ]);
   return [
-    summariseMap(step, 'worn', overview.worn),
-    summariseMap(step, 'bulge', overview.bulge),
-    summariseMap(step, 'cracked', detail.cracked),
+    summariseMaps(step, 'worn', [overview.worn, transposed.worn]),
+    summariseMaps(step, 'bulge', [overview.bulge, transposed.bulge]),
+    summariseMaps(step, 'cracked', [detail.cracked]),
   ];
 }
 
-export async function findWheelEvidence(
-  { detectDefects }: DefectDetector,
-  image: GreyImage,
-  wheel: WheelGeometry,
-): Promise<DefectEvidence[]> {
-  const { bulge, cracked } = await detectDefects(image, WHEEL_SIDE_PX);
+export function findWheelEvidence(overview: DefectMaps, wheel: WheelGeometry): DefectEvidence[] {
   return [
-    summariseMap('wheel', 'bulge', restrictToSidewall(bulge, wheel)),
-    summariseMap('wheel', 'cracked', restrictToSidewall(cracked, wheel)),
+    summariseMaps('wheel', 'bulge', [restrictToSidewall(overview.bulge, wheel)]),
+    summariseMaps('wheel', 'cracked', [restrictToSidewall(overview.cracked, wheel)]),
   ];
 }
 
-function summariseMap(step: PhotoStep, defect: Defect, map: DefectMap): DefectEvidence {
-  const score = computePeakScore(map, PEAK_CELL_COUNTS[defect]);
-  return { step, defect, score, box: findPeakBox(map) };
+/** The score is the mean over `maps`; the box comes from the first, which must be upright. */
+function summariseMaps(
+  step: PhotoStep,
+  defect: Defect,
+  maps: [DefectMap, ...DefectMap[]],
+): DefectEvidence {
+  const scores = maps.map((map) => computePeakScore(map, PEAK_CELL_COUNTS[defect]));
+  const score = scores.reduce((sum, value) => sum + value) / scores.length;
+  return { step, defect, score, box: findPeakBox(maps[0]) };
+}
+
+function transposeImage({ luma, width, height }: GreyImage): GreyImage {
+  const transposedLuma = new Uint8Array(luma.length);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) transposedLuma[x * height + y] = luma[y * width + x] ?? 0;
+  }
+  return { luma: transposedLuma, width: height, height: width };
 }
 
 function restrictToSidewall(map: DefectMap, wheel: WheelGeometry): DefectMap {

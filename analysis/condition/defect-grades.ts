@@ -11,7 +11,7 @@ export interface DefectGrade {
 const BULGE =
   "There seems to be a bulge in the sidewall. Don't drive on this tyre; it could burst. Fit the spare or call for help.";
 const POSSIBLE_BULGE =
-  "The sidewall may be swollen in the marked area, but the photo leaves some doubt. Feel it by hand. If it sticks out, don't drive on it.";
+  "The tyre may be swollen in the marked area, but the photo leaves some doubt. Feel it by hand. If it sticks out, don't drive on it.";
 const BAD_CRACKS = 'The rubber looks badly cracked. Have it checked before you drive.';
 const CRACKS = 'The rubber is starting to crack. Have it looked at soon.';
 const POSSIBLE_CRACKS =
@@ -30,35 +30,42 @@ const TORN_SIDEWALL = 'The rubber here looks worn or torn. Have it looked at soo
 export const DEFECT_GRADES: Record<PhotoStep, Partial<Record<Defect, DefectGrade[]>>> = {
   tread: {
     worn: [
-      { minScore: 1, severity: 'severe', summary: WORN_OUT },
-      { minScore: 0.5, severity: 'moderate', summary: WORN },
-      { minScore: 0, severity: 'moderate', summary: POSSIBLY_WORN },
+      { minScore: 1.1, severity: 'severe', summary: WORN_OUT },
+      { minScore: 0.3, severity: 'moderate', summary: WORN },
+      { minScore: -0.6, severity: 'moderate', summary: POSSIBLY_WORN },
     ],
-    cracked: [{ minScore: 3, severity: 'moderate', summary: CRACKS }],
+    cracked: [
+      { minScore: 3.6, severity: 'moderate', summary: CRACKS },
+      { minScore: 2.7, severity: 'moderate', summary: POSSIBLE_CRACKS },
+    ],
+    bulge: [{ minScore: 2.15, severity: 'moderate', summary: POSSIBLE_BULGE }],
   },
   sidewall: {
     bulge: [
-      { minScore: 2.5, severity: 'severe', summary: BULGE },
-      { minScore: 1.5, severity: 'moderate', summary: POSSIBLE_BULGE },
+      { minScore: 2.9, severity: 'severe', summary: BULGE },
+      { minScore: 2.15, severity: 'moderate', summary: POSSIBLE_BULGE },
     ],
     cracked: [
-      { minScore: 6, severity: 'severe', summary: BAD_CRACKS },
-      { minScore: 3.5, severity: 'moderate', summary: CRACKS },
+      { minScore: 5.5, severity: 'severe', summary: BAD_CRACKS },
+      { minScore: 3.6, severity: 'moderate', summary: CRACKS },
       { minScore: 2.7, severity: 'moderate', summary: POSSIBLE_CRACKS },
     ],
-    worn: [{ minScore: 1.5, severity: 'moderate', summary: TORN_SIDEWALL }],
+    worn: [{ minScore: 0.6, severity: 'moderate', summary: TORN_SIDEWALL }],
   },
   wheel: {
-    bulge: [{ minScore: 3, severity: 'moderate', summary: POSSIBLE_BULGE }],
-    cracked: [{ minScore: 3, severity: 'moderate', summary: CRACKS }],
+    bulge: [
+      { minScore: 4.2, severity: 'severe', summary: BULGE },
+      { minScore: 3.3, severity: 'moderate', summary: POSSIBLE_BULGE },
+    ],
+    cracked: [{ minScore: 2.7, severity: 'moderate', summary: POSSIBLE_CRACKS }],
   },
 };
 
 /** Platt scaling of each defect's score, fitted on held-out photos with equal class weights. */
 const CALIBRATION: Record<Defect, { midpoint: number; slope: number }> = {
-  worn: { midpoint: 0, slope: 1 },
-  cracked: { midpoint: 2.7, slope: 1 },
-  bulge: { midpoint: 1.5, slope: 1 },
+  worn: { midpoint: -0.7, slope: 1.3 },
+  cracked: { midpoint: 2.7, slope: 1.8 },
+  bulge: { midpoint: 1.6, slope: 2.5 },
 };
 
 export function computeDefectProbability(defect: Defect, score: number): number {

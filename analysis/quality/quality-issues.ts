@@ -1,12 +1,15 @@
 import type { Finding, PhotoStep, QualityNote } from '@treadlight/domain/analysis';
 
+import type { DefectMaps } from '../condition/defect-detector';
+import { computePeakScore } from '../condition/defect-map';
 import { computeSimilarity, type PhotoMeasurements } from './photo-measurements';
-import type { ViewProbabilities } from './view-classifier';
+import type { ViewClassification } from './view-classifier';
 
 export interface QualityEvidence {
   step: PhotoStep;
   measurements: PhotoMeasurements;
-  views: ViewProbabilities;
+  view: ViewClassification;
+  overview: DefectMaps;
   /** Set for a wheel photo in which the wheel was found. */
   inflation?: Finding;
 }
@@ -21,8 +24,10 @@ const MIN_WELL_LIT_HIGHLIGHT_LEVEL = 60;
 const MAX_USABLE_CLIPPED_FRACTION = 0.5;
 const MAX_GLARE_FREE_CLIPPED_FRACTION = 0.2;
 const MIN_SHARPNESS = 0.32;
-const MAX_NO_TYRE_PROBABILITY = 0.5;
-const MIN_EXPECTED_VIEW_PROBABILITY = 0.05;
+const MIN_TYRE_SCORE = 0.94;
+const TYRE_MAP_WEIGHT = 0.1;
+const TYRE_MAP_PEAK_CELL_COUNT = 100;
+const MIN_EXPECTED_VIEW_PROBABILITY = 0.03;
 const MIN_DUPLICATE_SIMILARITY = 0.97;
 
 const FRAMING_ADVICE: Record<PhotoStep, string> = {
@@ -83,8 +88,10 @@ function findCaptureIssue(measurements: PhotoMeasurements): QualityIssue | null 
   return null;
 }
 
-function findNoTyreIssue({ step, views }: QualityEvidence): QualityIssue | null {
-  if (views.other <= MAX_NO_TYRE_PROBABILITY) return null;
+/** The view network knows many objects and the defect network knows rubber, so both vote. */
+function findNoTyreIssue({ step, view, overview }: QualityEvidence): QualityIssue | null {
+  const mapScore = computePeakScore(overview.tyre, TYRE_MAP_PEAK_CELL_COUNT);
+  if (view.tyreScore + TYRE_MAP_WEIGHT * mapScore >= MIN_TYRE_SCORE) return null;
   return {
     code: 'no_tyre',
     isBlocking: true,
@@ -102,8 +109,15 @@ function findDuplicateIssue(
       (other) =>
         computeSimilarity(photo.measurements, other.measurements) >= MIN_DUPLICATE_SIMILARITY,
     )
-    .toSorted((first, second) => second.views[second.step] - first.views[first.step]);
-  if (!original || original.views[original.step] < photo.views[photo.step]) return null;
+    .toSorted(
+      (first, second) =>
+        second.view.probabilities[second.step] - first.view.probabilities[first.step],
+    );
+  if (
+    !original ||
+    original.view.probabilities[original.step] < photo.view.probabilities[photo.step]
+  )
+    return null;
   return {
     code: 'duplicate',
     isBlocking: true,
@@ -111,11 +125,11 @@ function findDuplicateIssue(
   };
 }
 
-function findWrongViewIssue({ step, views, inflation }: QualityEvidence): QualityIssue | null {
+function findWrongViewIssue({ step, view, inflation }: QualityEvidence): QualityIssue | null {
   const showsSubject =
     step === 'wheel'
       ? inflation !== undefined && inflation.severity !== 'unknown'
-      : views[step] >= MIN_EXPECTED_VIEW_PROBABILITY;
+      : view.probabilities[step] >= MIN_EXPECTED_VIEW_PROBABILITY;
   if (showsSubject) return null;
 
   const subject = step === 'wheel' ? 'whole wheel' : step;

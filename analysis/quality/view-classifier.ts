@@ -5,11 +5,15 @@ import { createPipeline, renderRgbImage } from '../decode-photo';
 import { getFloatOutput, openModelSession, type InferenceOptions } from '../model-session';
 import type { RgbImage } from '../rgb-image';
 
-/** The probability of each view of a tyre, and of a photo with no tyre (`other`). They sum to 1. */
-export type ViewProbabilities = Record<PhotoStep | 'other', number>;
+export interface ViewClassification {
+  /** About 1 for a photo of a tyre and 0 for anything else. */
+  tyreScore: number;
+  /** The probability of each view, given that the photo shows a tyre. */
+  probabilities: Record<PhotoStep, number>;
+}
 
 export interface ViewClassifier {
-  classifyView(image: RgbImage): Promise<ViewProbabilities>;
+  classifyView(image: RgbImage): Promise<ViewClassification>;
 }
 
 const INPUT_SIDE_PX = 256;
@@ -24,11 +28,9 @@ export async function createViewClassifier(options: InferenceOptions): Promise<V
       const outputs = await session.run({
         pixels: new Tensor('uint8', pixels, [1, INPUT_SIDE_PX, INPUT_SIDE_PX, 3]),
       });
-      const [other = 0, sidewall = 0, tread = 0, wheel = 0] = getFloatOutput(
-        outputs,
-        'probabilities',
-      );
-      return { other, sidewall, tread, wheel };
+      const [tyreScore = 0] = getFloatOutput(outputs, 'tyre_score');
+      const [sidewall = 0, tread = 0, wheel = 0] = getFloatOutput(outputs, 'view_probabilities');
+      return { tyreScore, probabilities: { sidewall, tread, wheel } };
     },
   };
 }
