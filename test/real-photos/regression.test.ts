@@ -1,0 +1,32 @@
+import { availableParallelism } from 'node:os';
+
+import { expect, test } from 'vitest';
+
+import { evaluateCondition } from '@/scripts/evaluate/condition';
+import { computeConditionMeasures } from '@/scripts/evaluate/condition-measures';
+import { evaluateMarkings } from '@/scripts/evaluate/markings';
+import { ALL_SOURCES, computeWilsonInterval } from '@/scripts/evaluate/measure';
+
+import { PHOTO_DIRECTORY } from './photo-directory';
+import shippedFigures from './shipped-figures.json';
+
+const options = { threadCount: availableParallelism(), useUploadSize: true };
+const measures = [
+  ...computeConditionMeasures(await evaluateCondition(PHOTO_DIRECTORY, 'test', options)),
+  ...(await evaluateMarkings(PHOTO_DIRECTORY, 'test', options)),
+];
+
+function getRate(name: string): number {
+  const { count, total } = measures.find(
+    (measure) => measure.name === name && measure.source === ALL_SOURCES,
+  );
+  return count / total;
+}
+
+test.for(shippedFigures.errors)('$name is not above the shipped 95% interval', (shipped) => {
+  expect(getRate(shipped.name)).toBeLessThanOrEqual(computeWilsonInterval(shipped).upper);
+});
+
+test.for(shippedFigures.successes)('$name is not below the shipped 95% interval', (shipped) => {
+  expect(getRate(shipped.name)).toBeGreaterThanOrEqual(computeWilsonInterval(shipped).lower);
+});
