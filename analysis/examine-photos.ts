@@ -1,4 +1,4 @@
-import { PHOTO_STEPS, type Finding, type PhotoStep } from '@treadlight/domain/analysis';
+import { PHOTO_STEPS, type PhotoStep } from '@treadlight/domain/analysis';
 
 import {
   findCloseUpEvidence,
