@@ -22,11 +22,11 @@ interface OrientedLine {
   reading: LineReading;
 }
 
-const MAX_STRIP_LINE_COUNT = 28;
-const MAX_CLOSE_UP_LINE_COUNT = 10;
+const MAX_STRIP_LINE_COUNT = 20;
+const MAX_CLOSE_UP_LINE_COUNT = 8;
 const MAX_UPRIGHT_COST = 2;
 const MAX_REREAD_COST = 7;
-const MAX_REREAD_LINES_PER_FIELD = 2;
+const MAX_REREAD_LINES_PER_FIELD = 1;
 const KEPT_READING_COUNT = 3;
 // Tune-split photos read best at about nine tenths of the detected cap height and pitch.
 const DEFAULT_VARIANT: CropVariant = { heightScale: 0.88, pitchScale: 0.87, verticalShift: 0 };
@@ -53,8 +53,8 @@ function getLowestCost({ matches }: LineReading, fields: readonly MarkingField[]
 }
 
 /** Returns the lines with the cheapest candidates of each field, which bounds the time per photo. */
-function selectLinesToReread(lines: OrientedLine[]): Set<OrientedLine> {
-  const selectedLines = MARKING_FIELDS.flatMap((field) => {
+function selectLinesToReread(lines: OrientedLine[], fields: MarkingField[]): Set<OrientedLine> {
+  const selectedLines = fields.flatMap((field) => {
     const getCost = ({ reading }: OrientedLine) => getLowestCost(reading, [field]);
     return lines
       .filter((line) => getCost(line) <= MAX_REREAD_COST)
@@ -91,8 +91,11 @@ export async function createLineReader(options: InferenceOptions) {
       : { points, reading };
   }
 
-  /** Returns the most legible readings of each line of `surface` that may hold a marking. */
-  async function readLines({ image, isUpright }: TextSurface): Promise<LineReading[][]> {
+  /** Returns the most legible readings of each line of `surface` that may hold one of `fields`. */
+  async function readLines(
+    { image, isUpright }: TextSurface,
+    fields: MarkingField[],
+  ): Promise<LineReading[][]> {
     const pyramid = await buildImagePyramid(image);
     const lines = traceTextLines(await detectTextPoints(pyramid))
       .sort((first, second) => computePriority(second) - computePriority(first))
@@ -102,7 +105,7 @@ export async function createLineReader(options: InferenceOptions) {
     for (const line of lines) orientedLines.push(await orientLine(pyramid, line.points, isUpright));
 
     const readingsByLine: LineReading[][] = [];
-    for (const { points, reading } of selectLinesToReread(orientedLines)) {
+    for (const { points, reading } of selectLinesToReread(orientedLines, fields)) {
       const readings = [reading];
       for (const variant of REREAD_VARIANTS) {
         readings.push(await readLine(pyramid, points, variant));

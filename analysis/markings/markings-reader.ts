@@ -1,4 +1,4 @@
-import type { PhotoStep } from '@treadlight/domain/analysis';
+import { MARKING_FIELDS, type MarkingField, type PhotoStep } from '@treadlight/domain/analysis';
 
 import { convertToGrey } from '../grey-image';
 import type { InferenceOptions } from '../model-session';
@@ -17,16 +17,24 @@ export interface MarkingsPhoto {
   wheel: WheelGeometry | null;
 }
 
-/** Further photos are skipped once every field has these log-odds. */
+/** Later photos are not searched for a field that has these log-odds. */
 const CERTAIN_LOG_ODDS = 4;
+
+function listUncertainFields(lines: LineCandidates[], now: Date): MarkingField[] {
+  const values = selectValues(lines, now);
+  return MARKING_FIELDS.filter((field) => (values[field]?.logOdds ?? 0) < CERTAIN_LOG_ODDS);
+}
 
 export async function createMarkingsReader(options: InferenceOptions) {
   const { readLines } = await createLineReader(options);
 
-  async function readPhoto({ step, image, wheel }: MarkingsPhoto): Promise<LineCandidates[]> {
+  async function readPhoto(
+    { step, image, wheel }: MarkingsPhoto,
+    fields: MarkingField[],
+  ): Promise<LineCandidates[]> {
     const photo = convertToGrey(image);
     const surface = wheel ? unwrapSidewall(photo, wheel) : await createCloseUpSurface(photo);
-    const readingsByLine = await readLines(surface);
+    const readingsByLine = await readLines(surface, fields);
     return readingsByLine.flatMap((readings) =>
       combineReadings(readings, (columns) => ({
         step,
@@ -40,9 +48,9 @@ export async function createMarkingsReader(options: InferenceOptions) {
     const now = new Date();
     const lines: LineCandidates[] = [];
     for (const photo of photos.filter(({ step }) => step !== 'tread')) {
-      const values = Object.values(selectValues(lines, now));
-      if (values.every((value) => value && value.logOdds >= CERTAIN_LOG_ODDS)) break;
-      lines.push(...(await readPhoto(photo)));
+      const uncertainFields = listUncertainFields(lines, now);
+      if (uncertainFields.length === 0) break;
+      lines.push(...(await readPhoto(photo, uncertainFields)));
     }
     return buildMarkingsResult(selectValues(lines, now));
   }
