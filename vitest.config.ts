@@ -17,6 +17,8 @@ export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
     reporters: ['verbose'],
+    // API tests mostly wait for subprocesses, and the default is a single worker on two cores.
+    maxWorkers: 3,
     projects: [
       defineProject('unit', 30_000),
       defineProject('analysis', 120_000),
