@@ -12,7 +12,6 @@ import {
   type QualityEvidence,
   type QualityIssue,
 } from './quality/quality-issues';
-import type { RgbImage } from './rgb-image';
 import type { AnalysisStages } from './stages';
 import { assessInflation } from './wheel/assess-inflation';
 import type { WheelGeometry } from './wheel/wheel-geometry';
@@ -20,7 +19,6 @@ import type { WheelGeometry } from './wheel/wheel-geometry';
 export type EncodedPhotos = Partial<Record<PhotoStep, Uint8Array>>;
 
 interface MeasuredPhoto extends QualityEvidence {
-  image: RgbImage;
   greyImage: GreyImage;
   wheel: WheelGeometry | null;
 }
@@ -71,7 +69,7 @@ async function decodeAndMeasurePhoto(
     step === 'tread' ? null : stages.locateWheel(image),
   ]);
   const inflation = step === 'wheel' && wheel ? assessInflation(wheel) : undefined;
-  return { step, image, greyImage, measurements, view, overview, wheel, inflation };
+  return { step, greyImage, measurements, view, overview, wheel, inflation };
 }
 
 async function findEvidence(

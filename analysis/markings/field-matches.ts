@@ -89,6 +89,10 @@ function findLoadSpeedMatches(frames: FrameCosts[], size?: LexiconMatch): Lexico
 
 function findDateMatches(frames: FrameCosts[]): LexiconMatch[] {
   const [dot] = searchLexicon(frames, DOT_LEXICON, PARTIAL_CODE_COST);
+  const hasDot = dot !== undefined && dot.cost <= MAX_ANCHOR_COST;
+  const hasOval = decodeBestPath(frames).includes('<');
+  if (!hasDot && !hasOval) return [];
+
   const matches = searchLexicon(frames, FOUR_DIGIT_LEXICON, PARTIAL_DATE_COST);
   return addContextCosts(matches, (match) => {
     const priorCost = isValidDotWeekYear(match.value, new Date()) ? 0 : IMPOSSIBLE_DATE_COST;

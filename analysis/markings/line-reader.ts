@@ -26,7 +26,12 @@ const MAX_STRIP_LINE_COUNT = 20;
 const MAX_CLOSE_UP_LINE_COUNT = 8;
 const MAX_UPRIGHT_COST = 2;
 const MAX_REREAD_COST = 7;
-const MAX_REREAD_LINES_PER_FIELD = 1;
+const MAX_REREAD_LINE_COUNTS: Record<MarkingField, number> = {
+  brand: 1,
+  sizeCode: 1,
+  loadSpeed: 1,
+  dotWeekYear: 2,
+};
 const KEPT_READING_COUNT = 3;
 // Tune-split photos read best at about nine tenths of the detected cap height and pitch.
 const DEFAULT_VARIANT: CropVariant = { heightScale: 0.88, pitchScale: 0.87, verticalShift: 0 };
@@ -59,7 +64,7 @@ function selectLinesToReread(lines: OrientedLine[], fields: MarkingField[]): Set
     return lines
       .filter((line) => getCost(line) <= MAX_REREAD_COST)
       .sort((first, second) => getCost(first) - getCost(second))
-      .slice(0, MAX_REREAD_LINES_PER_FIELD);
+      .slice(0, MAX_REREAD_LINE_COUNTS[field]);
   });
   return new Set(selectedLines);
 }

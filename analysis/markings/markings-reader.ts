@@ -1,8 +1,7 @@
 import { MARKING_FIELDS, type MarkingField, type PhotoStep } from '@treadlight/domain/analysis';
 
-import { convertToGrey } from '../grey-image';
+import type { GreyImage } from '../grey-image';
 import type { InferenceOptions } from '../model-session';
-import type { RgbImage } from '../rgb-image';
 import type { WheelGeometry } from '../wheel/wheel-geometry';
 import { createLineReader } from './line-reader';
 import { buildMarkingsResult, type MarkingsResult } from './markings-result';
@@ -13,7 +12,7 @@ import { createCloseUpSurface, unwrapSidewall } from './text-surface';
 
 export interface MarkingsPhoto {
   step: PhotoStep;
-  image: RgbImage;
+  greyImage: GreyImage;
   wheel: WheelGeometry | null;
 }
 
@@ -29,16 +28,17 @@ export async function createMarkingsReader(options: InferenceOptions) {
   const { readLines } = await createLineReader(options);
 
   async function readPhoto(
-    { step, image, wheel }: MarkingsPhoto,
+    { step, greyImage, wheel }: MarkingsPhoto,
     fields: MarkingField[],
   ): Promise<LineCandidates[]> {
-    const photo = convertToGrey(image);
-    const surface = wheel ? unwrapSidewall(photo, wheel) : await createCloseUpSurface(photo);
+    const surface = wheel
+      ? unwrapSidewall(greyImage, wheel)
+      : await createCloseUpSurface(greyImage);
     const readingsByLine = await readLines(surface, fields);
     return readingsByLine.flatMap((readings) =>
       combineReadings(readings, (columns) => ({
         step,
-        ...computeTextBox(columns, surface, photo),
+        ...computeTextBox(columns, surface, greyImage),
       })),
     );
   }

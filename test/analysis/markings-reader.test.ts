@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
 import { renderRgbImage } from '@/analysis/decode-photo';
+import { convertToGrey } from '@/analysis/grey-image';
 import { createMarkingsReader } from '@/analysis/markings/markings-reader';
 import { createWheelLocator } from '@/analysis/wheel/wheel-locator';
 
@@ -17,9 +18,9 @@ function openSidewall() {
 }
 
 async function readCloseUp(pipeline, step = 'sidewall') {
-  const image = await renderRgbImage(pipeline);
+  const greyImage = convertToGrey(await renderRgbImage(pipeline));
   return detectedMarkingsSchema.parse(
-    (await readMarkings([{ step, image, wheel: null }])).markings,
+    (await readMarkings([{ step, greyImage, wheel: null }])).markings,
   );
 }
 
@@ -42,7 +43,7 @@ describe('readMarkings', () => {
     const { locateWheel } = await createWheelLocator({ threadCount: 2 });
 
     const { markings } = await readMarkings([
-      { step: 'wheel', image, wheel: await locateWheel(image) },
+      { step: 'wheel', greyImage: convertToGrey(image), wheel: await locateWheel(image) },
     ]);
 
     expect(markings).toMatchObject({ brand: 'Minerva', sizeCode: '195/65R15', loadSpeed: '91H' });
