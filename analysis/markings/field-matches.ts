@@ -55,7 +55,7 @@ function computeDateContextCost(frames: FrameCosts[], match: LexiconMatch, dot?:
   const textAfter = getTextAfter(frames, match);
   if (/^[ <>]*\d{3}/.test(textAfter)) return Infinity;
 
-  if (dot && dot.cost <= MAX_ANCHOR_COST && dot.endFrame <= match.startFrame) {
+  if (dot && dot.endFrame <= match.startFrame) {
     const symbols = replaceExcludedTinLetters(getTextAfter(frames.slice(0, match.startFrame), dot));
     const tin = `DOT ${symbols}${match.value} ${textAfter}`.replace(/[<>().+/-]/g, ' ');
     if (findDotDate(tin, new Date()).status !== 'missing') return dot.cost / 2;
@@ -88,10 +88,10 @@ function findLoadSpeedMatches(frames: FrameCosts[], size?: LexiconMatch): Lexico
 }
 
 function findDateMatches(frames: FrameCosts[]): LexiconMatch[] {
-  const [dot] = searchLexicon(frames, DOT_LEXICON, PARTIAL_CODE_COST);
-  const hasDot = dot !== undefined && dot.cost <= MAX_ANCHOR_COST;
+  const dotMatches = searchLexicon(frames, DOT_LEXICON, PARTIAL_CODE_COST);
+  const dot = dotMatches.find((match) => match.cost <= MAX_ANCHOR_COST);
   const hasOval = decodeBestPath(frames).includes('<');
-  if (!hasDot && !hasOval) return [];
+  if (!dot && !hasOval) return [];
 
   const matches = searchLexicon(frames, FOUR_DIGIT_LEXICON, PARTIAL_DATE_COST);
   return addContextCosts(matches, (match) => {
