@@ -15,9 +15,6 @@ export async function createTestBucket() {
   const config = { endpoint, region: 'us-east-1', bucket, credentials };
   const client = new S3({ ...config, forcePathStyle: true });
   await client.createBucket({ Bucket: bucket });
-  // SeaweedFS allocates volumes on a bucket's first write, which can exceed the store's timeout.
-  await client.putObject({ Bucket: bucket, Key: 'readiness-probe', Body: 'probe' });
-  await client.deleteObject({ Bucket: bucket, Key: 'readiness-probe' });
 
   async function listKeys() {
     const { Contents: objects = [] } = await client.listObjectsV2({ Bucket: bucket });
