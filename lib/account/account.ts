@@ -11,9 +11,9 @@ import { entitlements } from '../db/schema/entitlements';
 import { currentUserId } from '../db/schema/ownership';
 import { users } from '../db/schema/users';
 import { withUserTransaction, type UserDatabase } from '../db/transaction';
-import { sweepAfterDeletion } from '../photos/photo-sweeper';
 import { loadEntitlement, lockEntitlement } from '../plans/entitlement';
 import { ProblemError } from '../problem-error';
+import { purgeAfterDeletion } from '../vehicles/vehicle-purge';
 
 const isCurrentUser = eq(users.id, currentUserId);
 
@@ -71,12 +71,13 @@ export async function assertDisclaimerAccepted(transaction: Transaction): Promis
   }
 }
 
+/** A trigger on `users` adds a tombstone for each of the user's vehicles. */
 export async function deleteAccount(context: UserContext): Promise<void> {
   await withUserTransaction(context, async (transaction) => {
     await lockEntitlement(transaction);
     await transaction.delete(users).where(isCurrentUser);
   });
-  await sweepAfterDeletion(context);
+  await purgeAfterDeletion(context);
 }
 
 async function loadUser(transaction: Transaction) {

@@ -1,16 +1,18 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
-import { lt, sql } from 'drizzle-orm';
+import { eq, lt, sql } from 'drizzle-orm';
 
 import type { StorageContext } from '../context';
 import { addToDatabaseTime, databaseTime } from '../db/clock';
 import { sessions, signInCodes } from '../db/schema/auth';
+import { entitlements } from '../db/schema/entitlements';
 import { inspections } from '../db/schema/inspections';
 import { rateLimits } from '../db/schema/rate-limits';
 import { withUserTransaction } from '../db/transaction';
 import { isOverdue } from '../inspections/deadline';
 import { sweepPhotos } from '../photos/photo-sweeper';
 import { lockEntitlement } from '../plans/entitlement';
+import { purgeDeletedVehicles } from '../vehicles/vehicle-purge';
 
 const JOB_LOCK_TIMEOUT_MS = 20_000;
 
@@ -24,6 +26,7 @@ const MAINTENANCE_TASKS: MaintenanceTask[] = [
   { run: unlockAbandonedJobs, intervalMs: 2_000 },
   { run: resetRetryBackoff, intervalMs: 2_000 },
   { run: timeOutInspections, intervalMs: 5_000 },
+  { run: purgeDeletedVehicles, intervalMs: 2_000 },
   { run: sweepPhotos, intervalMs: 2_000 },
   { run: deleteExpiredRows, intervalMs: 600_000 },
 ];
@@ -80,6 +83,8 @@ async function timeOutInspections({ database }: StorageContext): Promise<void> {
   const owners = await database
     .selectDistinct({ userId: inspections.userId })
     .from(inspections)
+    // A deleted account has no entitlement, and its inspections await the purge.
+    .innerJoin(entitlements, eq(entitlements.userId, inspections.userId))
     .where(isOverdue);
   for (const { userId } of owners) await withUserTransaction({ database, userId }, lockEntitlement);
 }

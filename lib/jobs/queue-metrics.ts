@@ -24,7 +24,8 @@ export async function loadQueueMetrics(database: Database): Promise<QueueMetrics
         percentile_cont(0.95) within group (order by analysis_duration_ms) / 1000 as analysis_p95_seconds
       from inspections where completed_at > now() - interval '1 hour') as recent,
       (select count(*)::int as photos_awaiting_deletion
-      from photo_tombstones where delete_after <= now()) as tombstones
+      from photo_tombstones where delete_after <= now()) as deleted_photos,
+      (select count(*)::int as vehicles_awaiting_deletion from vehicle_tombstones) as deleted_vehicles
   `);
   return getSingleRow(rows);
 }

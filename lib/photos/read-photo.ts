@@ -1,8 +1,9 @@
-import { eq } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 
-import type { UserContext } from '../context';
-import { photos } from '../db/schema/photos';
-import { withUserTransaction } from '../db/transaction';
+import type { StorageContext, UserContext } from '../context';
+import { inspections } from '../db/schema/inspections';
+import { photos, type PhotoRow } from '../db/schema/photos';
+import { withUserTransaction, type UserDatabase } from '../db/transaction';
 import { createNotFoundError } from '../problem-error';
 import type { PhotoVariant } from './photo-store';
 import { throwPhotoStoreUnavailable } from './photo-store-error';
@@ -12,14 +13,45 @@ export async function readOwnedPhoto(
   photoId: string,
   variant: PhotoVariant,
 ): Promise<Buffer<ArrayBuffer>> {
-  const [photo] = await withUserTransaction(context, (transaction) =>
-    transaction.select({ storageId: photos.storageId }).from(photos).where(eq(photos.id, photoId)),
-  );
+  const [photo] = await findOwnedPhotos(context, [photoId]);
   if (!photo) throw createNotFoundError('photo');
+  return readStoredPhoto(context, photo.storageId, variant);
+}
 
-  const jpeg = await context.photoStore
-    .readPhoto(photo.storageId, variant)
-    .catch(throwPhotoStoreUnavailable);
+/** Maps each of the distinct `photoIds` to its JPEG, with one database query. */
+export async function readOwnedPhotos(
+  context: UserContext,
+  photoIds: string[],
+  variant: PhotoVariant,
+): Promise<Map<string, Buffer>> {
+  const rows = await findOwnedPhotos(context, photoIds);
+  if (rows.length < photoIds.length) throw createNotFoundError('photo');
+  const entries = rows.map(
+    async ({ id, storageId }) => [id, await readStoredPhoto(context, storageId, variant)] as const,
+  );
+  return new Map(await Promise.all(entries));
+}
+
+function findOwnedPhotos(
+  context: UserDatabase,
+  photoIds: string[],
+): Promise<Pick<PhotoRow, 'id' | 'storageId'>[]> {
+  return withUserTransaction(context, (transaction) =>
+    transaction
+      .select({ id: photos.id, storageId: photos.storageId })
+      .from(photos)
+      // The policies of `inspections` exclude a deleted vehicle that has not been purged yet.
+      .innerJoin(inspections, eq(inspections.id, photos.inspectionId))
+      .where(inArray(photos.id, photoIds)),
+  );
+}
+
+async function readStoredPhoto(
+  { photoStore }: StorageContext,
+  storageId: string,
+  variant: PhotoVariant,
+): Promise<Buffer<ArrayBuffer>> {
+  const jpeg = await photoStore.readPhoto(storageId, variant).catch(throwPhotoStoreUnavailable);
   if (!jpeg) throw createNotFoundError('photo');
   return jpeg;
 }

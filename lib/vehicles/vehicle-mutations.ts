@@ -8,12 +8,12 @@ import type { UserContext } from '../context';
 import { databaseTime } from '../db/clock';
 import type { Transaction } from '../db/database';
 import { assertNotDeleted } from '../db/deleted-ids';
-import { vehicles } from '../db/schema/vehicles';
+import { vehicles, vehicleTombstones } from '../db/schema/vehicles';
 import { withUserTransaction, type UserDatabase } from '../db/transaction';
-import { sweepAfterDeletion } from '../photos/photo-sweeper';
 import { lockEntitlement } from '../plans/entitlement';
 import { createNotFoundError, ProblemError } from '../problem-error';
 import { assertVehicleWritable, loadVehicleAccess } from './vehicle-access';
+import { purgeAfterDeletion } from './vehicle-purge';
 import { loadVehicle } from './vehicle-queries';
 
 const VEHICLE_LIMIT_MESSAGES: Record<Plan, string> = {
@@ -52,11 +52,11 @@ export function updateVehicle(
 
 export async function deleteVehicle(context: UserContext, vehicleId: string): Promise<void> {
   await withUserTransaction(context, async (transaction) => {
-    await lockEntitlement(transaction);
-    const { rowCount } = await transaction.delete(vehicles).where(eq(vehicles.id, vehicleId));
-    if (rowCount === 0) throw createNotFoundError('vehicle');
+    const { plan } = await lockEntitlement(transaction);
+    const vehicle = await loadVehicleAccess(transaction, vehicleId, plan);
+    await transaction.insert(vehicleTombstones).values({ vehicleId: vehicle.id });
   });
-  await sweepAfterDeletion(context);
+  await purgeAfterDeletion(context);
 }
 
 async function insertVehicle(

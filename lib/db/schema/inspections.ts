@@ -19,7 +19,7 @@ import {
 
 import { createEnumCheck, createTimestampColumn } from './columns';
 import { createOwnerColumn, createOwnerPolicy } from './ownership';
-import { vehicles } from './vehicles';
+import { createDeletedVehiclePolicy, createVehicleForeignKey } from './vehicles';
 
 export const inspections = pgTable(
   'inspections',
@@ -45,11 +45,7 @@ export const inspections = pgTable(
   },
   (table) => [
     unique('inspections_owner_unique').on(table.id, table.userId),
-    foreignKey({
-      name: 'inspections_vehicle_fk',
-      columns: [table.userId, table.vehicleId],
-      foreignColumns: [vehicles.userId, vehicles.id],
-    }).onDelete('cascade'),
+    createVehicleForeignKey('inspections_vehicle_fk', table),
     index('inspections_user_history_index').on(table.userId, table.capturedAt, table.id),
     index('inspections_vehicle_history_index').on(
       table.userId,
@@ -76,6 +72,7 @@ export const inspections = pgTable(
     createEnumCheck('inspections_overall_check', table.overall, RATINGS),
     check('inspections_notes_check', sql`char_length(${table.notes}) <= 500`),
     createOwnerPolicy(table.userId),
+    createDeletedVehiclePolicy(table.vehicleId),
   ],
 );
 export type InspectionRow = typeof inspections.$inferSelect;

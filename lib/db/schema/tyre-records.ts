@@ -6,7 +6,6 @@ import type { TyreOperation } from '@treadlight/domain/tyres/tyre-change';
 import { sql } from 'drizzle-orm';
 import {
   check,
-  foreignKey,
   index,
   jsonb,
   numeric,
@@ -21,7 +20,7 @@ import { databaseTime } from '../clock';
 import { createEnumCheck, createTimestampColumn } from './columns';
 import { createInspectionForeignKey } from './inspections';
 import { createOwnerColumn, createOwnerPolicy } from './ownership';
-import { vehicles } from './vehicles';
+import { createDeletedVehiclePolicy, createVehicleForeignKey } from './vehicles';
 
 // No row names a tyre: a record's tyre follows from its position and time, by replaying tyre_changes.
 
@@ -40,12 +39,9 @@ function createVehicleRecordConstraints(
 ) {
   return [
     primaryKey({ name: `${tableName}_pk`, columns: [table.userId, table.vehicleId, table.id] }),
-    foreignKey({
-      name: `${tableName}_vehicle_fk`,
-      columns: [table.userId, table.vehicleId],
-      foreignColumns: [vehicles.userId, vehicles.id],
-    }).onDelete('cascade'),
+    createVehicleForeignKey(`${tableName}_vehicle_fk`, table),
     createOwnerPolicy(table.userId),
+    createDeletedVehiclePolicy(table.vehicleId),
   ];
 }
 
