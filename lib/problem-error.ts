@@ -4,6 +4,7 @@ import { PROBLEM_STATUSES, type Problem, type ProblemCode } from '@treadlight/do
 
 interface ProblemOptions extends Pick<Problem, 'fieldErrors' | 'resetsOn'>, ErrorOptions {
   retryAfterSeconds?: number;
+  allowedMethods?: string[];
 }
 
 /** An expected rejection, sent as problem details. The app shows `detail` to the driver. */

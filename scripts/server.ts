@@ -1,12 +1,16 @@
 import { parseArgs } from 'node:util';
 
+import { createLogger } from '@/lib/logging/logger';
+import { redirectProcessOutput } from '@/lib/logging/process-output';
 import { runCommand, waitForShutdownSignal } from '@/lib/process/run-command';
 import { startApiServer } from '@/lib/server/api-server';
 import { parseApiSettings } from '@/lib/settings/settings';
 
 await runCommand(async () => {
   const { values } = parseArgs({ options: { dev: { type: 'boolean', default: false } } });
-  const server = await startApiServer(parseApiSettings(process.env), { isDevelopment: values.dev });
+  const settings = parseApiSettings(process.env);
+  if (!values.dev) redirectProcessOutput(createLogger(settings.LOG_LEVEL));
+  const server = await startApiServer(settings, { isDevelopment: values.dev });
   await waitForShutdownSignal();
   await server.stop();
   // Next.js leaves handles open after `close`.

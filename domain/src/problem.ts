@@ -14,6 +14,7 @@ export const PROBLEM_STATUSES = {
   receipt_invalid: 403,
   billing_unavailable: 403,
   not_found: 404,
+  method_not_allowed: 405,
   upload_timeout: 408,
   conflict: 409,
   retry_not_allowed: 409,

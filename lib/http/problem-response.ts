@@ -8,10 +8,11 @@ export function createProblemResponse(error: unknown, logger: Logger): Response 
   const problem = serialiseProblem(problemError);
   if (problem.status >= 500) logger.error({ error }, 'request failed');
 
-  const { retryAfterSeconds } = problemError.options;
+  const { retryAfterSeconds, allowedMethods } = problemError.options;
   const headers = new Headers({ 'Content-Type': 'application/problem+json' });
   if (problem.status === 401) headers.set('WWW-Authenticate', 'Bearer');
   if (retryAfterSeconds) headers.set('Retry-After', String(retryAfterSeconds));
+  if (allowedMethods) headers.set('Allow', allowedMethods.join(', '));
   return Response.json(problem, { status: problem.status, headers });
 }
 

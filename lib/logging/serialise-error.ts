@@ -12,6 +12,10 @@ export function getErrorCode(error: unknown): string | undefined {
   return error instanceof Error && 'code' in error ? String(error.code) : undefined;
 }
 
+export function redactEmailAddresses(text: string): string {
+  return text.replace(EMAIL_ADDRESS_PATTERN, '[address]');
+}
+
 /**
  * Describes only the root cause, because Drizzle's wrapper holds the query's parameters. E-mail
  * addresses are removed because SMTP replies repeat the recipient.
@@ -21,7 +25,7 @@ export function serialiseError(error: unknown) {
   const code = getErrorCode(cause);
   const message = DATA_EXCEPTION_CODE_PATTERN.test(code ?? '')
     ? 'data exception'
-    : cause.message.replace(EMAIL_ADDRESS_PATTERN, '[address]');
+    : redactEmailAddresses(cause.message);
   const stackFrames = cause.stack?.match(/(?<=^ {4}at ).+/gm) ?? [];
   return { type: cause.name, code, message, stackFrames };
 }

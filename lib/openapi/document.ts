@@ -54,6 +54,15 @@ const SERVICE_PATHS: ZodOpenApiPathsObject = {
   },
 };
 
+export const API_PATHS: ZodOpenApiPathsObject = {
+  ...ACCOUNT_PATHS,
+  ...VEHICLE_PATHS,
+  ...INSPECTION_PATHS,
+  ...TYRE_PATHS,
+  ...FILE_PATHS,
+  ...SERVICE_PATHS,
+};
+
 /** Zod closes response objects, which would make a new response field a breaking change. */
 const allowAdditionalProperties: ZodOpenApiOverride = ({ jsonSchema }) => {
   if (jsonSchema.additionalProperties === false) delete jsonSchema.additionalProperties;
@@ -70,14 +79,7 @@ export function buildOpenApiDocument() {
           "Errors are RFC 9457 problem details; each error response lists its values of `code`. Another user's id gets 404.",
       },
       security: [{ accessToken: [] }],
-      paths: {
-        ...ACCOUNT_PATHS,
-        ...VEHICLE_PATHS,
-        ...INSPECTION_PATHS,
-        ...TYRE_PATHS,
-        ...FILE_PATHS,
-        ...SERVICE_PATHS,
-      },
+      paths: API_PATHS,
       components: {
         schemas: NAMED_SCHEMAS,
         securitySchemes: { accessToken: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } },

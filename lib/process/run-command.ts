@@ -8,7 +8,9 @@ export async function runCommand(main: () => Promise<void>): Promise<void> {
   try {
     await main();
   } catch (error) {
-    console.error(error instanceof OperatorError ? error.message : error);
+    // The API and the worker redirect the console to their log.
+    if (error instanceof OperatorError) process.stderr.write(`${error.message}\n`);
+    else console.error(error);
     // Rethrowing would not exit, because Next.js installs an `uncaughtException` listener.
     process.exit(1);
   }

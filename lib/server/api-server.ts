@@ -9,18 +9,24 @@ import { setApiContext } from '../context';
 import { CLIENT_ADDRESS_HEADER, REQUEST_ID_HEADER } from '../http/header-names';
 import { createProblemResponse } from '../http/problem-response';
 import { createSmtpMailer } from '../mail/smtp-mailer';
-import { ProblemError } from '../problem-error';
 import { OperatorError } from '../process/operator-error';
 import type { ApiSettings } from '../settings/settings';
 import { closeStorage, openStorage } from '../storage';
 import { getClientAddress } from './client-address';
 import { sendResponse, startHttpServer, type RunningServer } from './http-server';
-import { hasMalformedPath } from './malformed-path';
 import { logRequest } from './request-log';
+import { findRoutingError } from './routing-error';
 import { discardUnreadBody } from './unread-body';
 
 const PROJECT_DIRECTORY = path.join(import.meta.dirname, '../..');
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+const SECURITY_HEADERS = new Headers({
+  'Strict-Transport-Security': 'max-age=63072000; includeSubDomains',
+  'Content-Security-Policy':
+    "frame-ancestors 'none'; base-uri 'none'; object-src 'none'; form-action 'self'",
+  'X-Content-Type-Options': 'nosniff',
+  'Referrer-Policy': 'no-referrer',
+});
 
 /**
  * Serves the Next.js app from a server of our own, because `next start` hides the socket's address
@@ -49,12 +55,13 @@ export async function startApiServer(
     logRequest(request, response, storage.logger);
     discardUnreadBody(request, response);
     request.headers[CLIENT_ADDRESS_HEADER] = getClientAddress(request, settings.TRUSTED_PROXY);
+    response.setHeaders(SECURITY_HEADERS);
     applyCors(request, response, () => routeRequest(request, response));
   }
 
   function routeRequest(request: IncomingMessage, response: ServerResponse): Promise<void> {
-    if (!hasMalformedPath(request)) return handleNextRequest(request, response);
-    const error = new ProblemError('malformed_request', 'The address is not a valid URL.');
+    const error = findRoutingError(request);
+    if (!error) return handleNextRequest(request, response);
     return sendResponse(response, createProblemResponse(error, storage.logger));
   }
 

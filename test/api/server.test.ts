@@ -42,6 +42,31 @@ test('receipts are rejected without BILLING_PUBLIC_KEY', async ({ backend, user 
   expectProblem(await buyPremium(backend, user), 'billing_unavailable');
 });
 
+describe('a request that no route serves', () => {
+  test.for(['/vehicle', '/vehicles/1/missing'])(
+    'gets problem details for %s',
+    async (path, { user }) => {
+      expectProblem(await user.get(path), 'not_found');
+    },
+  );
+
+  test('gets the not-found page if it accepts HTML', async ({ user }) => {
+    const response = await user.sendRequest('GET', '/missing', undefined, { Accept: 'text/html' });
+    expect(response.status).toBe(404);
+    expect(response.headers.get('Content-Type')).toMatch(/^text\/html/);
+  });
+
+  test.for([
+    ['/vehicles', 'GET, POST, HEAD'],
+    ['/inspections/1/retry', 'POST'],
+    ['/privacy', 'GET, HEAD'],
+  ])('gets the allowed methods for PUT %s', async ([path, expectedMethods], { user }) => {
+    const response = await user.put(path, {});
+    expectProblem(response, 'method_not_allowed');
+    expect(response.headers.get('Allow')).toBe(expectedMethods);
+  });
+});
+
 describe('headers', () => {
   test.for(['/', '/health', '/me', '/missing'])('%s sends HSTS', async (path, { backend }) => {
     const { headers } = await backend.anonymousClient.get(path);
@@ -100,8 +125,8 @@ describe('logs', () => {
     expect(entry).toMatchObject({ method: 'GET', route: '/vehicles/:id', status: 200 });
   });
 
-  test('every line after the Next.js banner is JSON', ({ backend }) => {
-    const [, ...lines] = backend.api.getOutput().trim().split('\n');
+  test('every line is JSON', ({ backend }) => {
+    const lines = backend.api.getOutput().trim().split('\n');
     expect(lines.filter((line) => !line.startsWith('{'))).toEqual([]);
   });
 
@@ -154,6 +179,13 @@ describe('public pages', () => {
   test.for(PAGE_TEXTS)('%s references no other host', async ([path], { backend }) => {
     const { body } = await backend.anonymousClient.get(path);
     expect(String(body)).not.toMatch(/(src|href)="(https?:)?\/\//);
+  });
+
+  test('every address that the home page references is served', async ({ backend }) => {
+    const { body } = await backend.anonymousClient.get('/');
+    for (const path of String(body).match(/(?<=(?:src|href)=")\/[^"]*/g)) {
+      expect((await backend.anonymousClient.get(path)).status, path).toBe(200);
+    }
   });
 
   test('markup in the query is not reflected', async ({ backend }) => {

@@ -1,5 +1,6 @@
 import { afterEach, beforeEach, expect, test } from 'vitest';
 
+import { splitLogLines } from '../support/log-lines';
 import { startTestBackend, type TestBackend } from '../support/test-backend';
 import { createTestBucket } from './test-bucket';
 
@@ -33,4 +34,10 @@ test('deleting an account empties the bucket', async () => {
   expect(await bucket.listKeys()).toHaveLength(6);
   await user.delete('/me');
   await expect.poll(bucket.listKeys, { timeout: 20_000 }).toEqual([]);
+});
+
+test('every log line of the API is JSON', async () => {
+  await createUserWithInspection();
+  const lines = splitLogLines(backend.api.getOutput());
+  expect(lines.filter((line) => !line.startsWith('{"level":'))).toEqual([]);
 });
