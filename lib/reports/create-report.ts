@@ -7,7 +7,7 @@ import type { Transaction } from '../db/database';
 import { withUserTransaction } from '../db/transaction';
 import type { Download } from '../http/download-response';
 import { loadInspection } from '../inspections/inspection-queries';
-import { readOwnedPhoto } from '../photos/read-photo';
+import { readOwnedPhotos } from '../photos/read-photo';
 import { loadEntitlement } from '../plans/entitlement';
 import { ProblemError } from '../problem-error';
 import { loadVehicleTyres } from '../tyres/tyre-queries';
@@ -62,15 +62,17 @@ async function createReport(
   fileName: string,
 ): Promise<Download> {
   const photos = listReportedInspections(records).flatMap(({ inspection }) => inspection.photos);
+  const photoIds = photos.map(({ id }) => id);
+  const storedJpegs = await readOwnedPhotos(context, photoIds, 'full');
   const jpegEntries = await Promise.all(
-    photos.map(async ({ id }) => [id, await readPrintablePhoto(context, id)] as const),
+    Array.from(storedJpegs, async ([id, jpeg]) => [id, await resizeForPrint(jpeg)] as const),
   );
   const content = { ...records, jpegsByPhotoId: new Map(jpegEntries), now: new Date(), timeZone };
   return { fileName, contentType: 'application/pdf', body: await renderReport(content) };
 }
 
-async function readPrintablePhoto(context: UserContext, photoId: string): Promise<Uint8Array> {
-  return sharp(await readOwnedPhoto(context, photoId, 'full'))
+function resizeForPrint(jpeg: Buffer): Promise<Uint8Array> {
+  return sharp(jpeg)
     .resize(PHOTO_LONG_SIDE_PX, PHOTO_LONG_SIDE_PX, { fit: 'inside' })
     .jpeg()
     .toBuffer();

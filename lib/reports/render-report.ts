@@ -1,6 +1,6 @@
+import { PDFDocument, type PDFImage } from '@cantoo/pdf-lib';
 import type { Inspection } from '@treadlight/domain/inspection';
 import { POSITIONS, type Position } from '@treadlight/domain/position';
-import { PDFDocument, type PDFImage } from 'pdf-lib';
 
 import { embedReportFonts } from './layout/fonts';
 import { drawSections } from './layout/pages';

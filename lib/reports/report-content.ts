@@ -1,8 +1,8 @@
+import type { PDFImage } from '@cantoo/pdf-lib';
 import type { Inspection } from '@treadlight/domain/inspection';
 import type { Plan } from '@treadlight/domain/plan';
 import type { VehicleTyres } from '@treadlight/domain/tyres/tyre';
 import type { Vehicle } from '@treadlight/domain/vehicle';
-import type { PDFImage } from 'pdf-lib';
 
 export interface ReportRecords {
   vehicle: Vehicle;

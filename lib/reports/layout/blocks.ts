@@ -1,7 +1,8 @@
-import type { PDFPage } from 'pdf-lib';
+import type { PDFPage } from '@cantoo/pdf-lib';
+import type { StatusTone } from '@treadlight/domain/status-tones';
 
 import type { ReportFonts } from './fonts';
-import { colors, tones, type Tone } from './theme';
+import { colors, tones } from './theme';
 
 /** Content that has been measured at one width. */
 export interface Box {
@@ -73,7 +74,7 @@ export function createRow(columns: readonly Column[], gap = 0): Block {
 }
 
 /** Puts `content` on a tinted background with a stripe on the left. */
-export function createPanel(tone: Tone, content: Block): Block {
+export function createPanel(tone: StatusTone, content: Block): Block {
   return (width, fonts) => {
     const contentOffset = PANEL_STRIPE_WIDTH_PT + PANEL_PADDING_PT;
     const box = content(width - contentOffset - PANEL_PADDING_PT, fonts);

@@ -1,4 +1,5 @@
-import { LineCapStyle } from 'pdf-lib';
+import { LineCapStyle } from '@cantoo/pdf-lib';
+import type { StatusTone } from '@treadlight/domain/status-tones';
 
 import {
   addTopMargin,
@@ -9,13 +10,13 @@ import {
   type Block,
 } from './blocks';
 import { createText } from './text';
-import { textStyles, tones, type TextStyle, type Tone } from './theme';
+import { textStyles, tones, type TextStyle } from './theme';
 
 const ICON_GRID_SIZE = 24;
 const CIRCLE_PATH = 'M2 12A10 10 0 0 1 22 12A10 10 0 0 1 2 12Z';
 
 /** Each tone has its own shape, so that a monochrome print keeps the meaning. */
-const TONE_ICON_PATHS: Record<Tone, string> = {
+const TONE_ICON_PATHS: Record<StatusTone, string> = {
   neutral: `${CIRCLE_PATH}M8 12H16`,
   success: `${CIRCLE_PATH}M7.5 12.5L10.5 15.5L16.5 9`,
   warning: `${CIRCLE_PATH}M12 7V12.5M12 16.5V16.6`,
@@ -40,7 +41,7 @@ export function createPageTitle(overline: string, title: string, description: st
 
 /** An icon followed by `label`, both in the colour of `tone`. */
 export function createStatusLabel(
-  tone: Tone,
+  tone: StatusTone,
   label: string,
   style: TextStyle = textStyles.strong,
 ): Block {
@@ -64,7 +65,7 @@ export function createStatusLabel(
 }
 
 export function createNotice(
-  tone: Tone,
+  tone: StatusTone,
   title: string,
   message: string,
   titleStyle?: TextStyle,

@@ -1,9 +1,6 @@
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
+import type { PDFDocument, PDFFont } from '@cantoo/pdf-lib';
 
-import fontkit from '@pdf-lib/fontkit';
-import type { PDFDocument, PDFFont } from 'pdf-lib';
-
+import { loadFontFile } from './font-files';
 import type { FontRole } from './theme';
 
 export interface EmbeddedFont {
@@ -28,16 +25,14 @@ const SCRIPT_FONTS = [
   },
 ];
 
-// pdf-lib writes widths and Unicode mappings only for the glyphs in the character map, so
-// features that substitute other glyphs must be off.
-const FONT_FEATURES = { calt: false, ccmp: false, liga: false, locl: false, frac: false };
+// Text is measured by grapheme, so substitutions are off. pdf-lib ignores glyph positioning.
+const DISABLED_FEATURE_TAGS = ['calt', 'ccmp', 'frac', 'liga', 'locl', 'kern', 'mark', 'mkmk'];
 
 /** Embeds the brand's fonts, and a further font for each script that `userText` needs. */
 export async function embedReportFonts(
   document: PDFDocument,
   userText: string,
 ): Promise<ReportFonts> {
-  document.registerFontkit(fontkit);
   const scriptFonts = await Promise.all(
     SCRIPT_FONTS.filter(({ pattern }) => pattern.test(userText)).map(({ fileName }) =>
       embedFont(document, fileName),
@@ -55,20 +50,16 @@ export function hasGlyphs({ codePoints }: EmbeddedFont, text: string): boolean {
 }
 
 async function embedFont(document: PDFDocument, fileName: string): Promise<EmbeddedFont> {
-  const fontPath = path.join(
-    /* turbopackIgnore: true */ process.cwd(),
-    'node_modules/@expo-google-fonts',
-    fileName,
-  );
-  const pdfFont = await document.embedFont(await readFile(fontPath), {
-    // fontkit's subsetter corrupts glyphs of odd byte length, which only Inter contains.
-    subset: !fileName.startsWith('inter/'),
-    features: { ...FONT_FEATURES },
+  const { bytes, parsedFont, codePoints } = await loadFontFile(fileName);
+  document.registerFontkit({ create: () => parsedFont });
+  const pdfFont = await document.embedFont(bytes, {
+    subset: true,
+    features: Object.fromEntries(DISABLED_FEATURE_TAGS.map((tag) => [tag, false])),
   });
   const widthCache = new Map<string, number>();
   return {
     pdfFont,
-    codePoints: new Set(pdfFont.getCharacterSet()),
+    codePoints,
     measureGrapheme(grapheme) {
       const width = widthCache.get(grapheme) ?? pdfFont.widthOfTextAtSize(grapheme, 1);
       widthCache.set(grapheme, width);

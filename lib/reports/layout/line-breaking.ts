@@ -11,6 +11,7 @@ export interface TextRun {
 
 const MISSING_GLYPH = '□';
 const GRAPHEME_SEGMENTER = new Intl.Segmenter('en-GB');
+const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
 
 /** Breaks `text` at newlines and spaces, and inside any word that is wider than `maxWidth`. */
 export function breakLines(
@@ -46,11 +47,17 @@ export function measureRuns(runs: readonly TextRun[]): number {
 
 /** Returns one run for each grapheme, in the first font that can draw it. */
 function splitRuns(text: string, fonts: FontList, size: number): TextRun[] {
-  return Array.from(GRAPHEME_SEGMENTER.segment(text), ({ segment }) => {
-    const font = fonts.find((candidate) => hasGlyphs(candidate, segment));
-    const run = font ? { text: segment, font } : { text: MISSING_GLYPH, font: fonts[0] };
+  return splitGraphemes(text).map((grapheme) => {
+    const font = fonts.find((candidate) => hasGlyphs(candidate, grapheme));
+    const run = font ? { text: grapheme, font } : { text: MISSING_GLYPH, font: fonts[0] };
     return { ...run, width: run.font.measureGrapheme(run.text) * size };
   });
+}
+
+function splitGraphemes(text: string): string[] {
+  // Intl.Segmenter is slow, and most words do not need it.
+  if (PRINTABLE_ASCII_PATTERN.test(text)) return Array.from(text);
+  return Array.from(GRAPHEME_SEGMENTER.segment(text), ({ segment }) => segment);
 }
 
 function mergeRuns(runs: readonly TextRun[]): TextRun[] {

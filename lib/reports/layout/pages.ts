@@ -1,5 +1,5 @@
+import { PageSizes, type PDFDocument, type PDFPage } from '@cantoo/pdf-lib';
 import { RESULT_DISCLAIMER } from '@treadlight/domain/disclaimer';
-import { PageSizes, type PDFDocument, type PDFPage } from 'pdf-lib';
 
 import { createRow, createRule, createStack, type Block } from './blocks';
 import type { ReportFonts } from './fonts';

@@ -1,6 +1,5 @@
-import type { Severity } from '@treadlight/domain/analysis';
-import type { Rating } from '@treadlight/domain/rating';
-import { rgb, type RGB } from 'pdf-lib';
+import { rgb, type RGB } from '@cantoo/pdf-lib';
+import type { StatusTone } from '@treadlight/domain/status-tones';
 
 function parseHexColor(hex: string): RGB {
   const readChannel = (offset: number) => parseInt(hex.slice(offset, offset + 2), 16) / 255;
@@ -29,23 +28,7 @@ export const tones = {
   success: createTone('#22C55E', '#166534', '#ECFDF3'),
   warning: createTone('#FACC15', '#854D0E', '#FEF9E0'),
   danger: createTone('#EF4444', '#B91C1C', '#FEF0F0'),
-} as const;
-export type Tone = keyof typeof tones;
-
-export const RATING_TONES: Record<Rating, Tone> = {
-  good: 'success',
-  monitor: 'warning',
-  seek_professional: 'danger',
-  inconclusive: 'neutral',
-};
-
-export const SEVERITY_TONES: Record<Severity, Tone> = {
-  none: 'success',
-  minor: 'neutral',
-  moderate: 'warning',
-  severe: 'danger',
-  unknown: 'neutral',
-};
+} as const satisfies Record<StatusTone, unknown>;
 
 export type FontRole = 'display' | 'regular' | 'bold';
 

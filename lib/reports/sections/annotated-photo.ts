@@ -1,9 +1,10 @@
+import type { PDFImage, RGB } from '@cantoo/pdf-lib';
 import type { Region } from '@treadlight/domain/analysis';
 import type { Inspection, Photo } from '@treadlight/domain/inspection';
-import type { PDFImage, RGB } from 'pdf-lib';
+import { SEVERITY_TONES } from '@treadlight/domain/status-tones';
 
 import type { Block } from '../layout/blocks';
-import { colors, SEVERITY_TONES, tones } from '../layout/theme';
+import { colors, tones } from '../layout/theme';
 
 interface Outline {
   region: Region;

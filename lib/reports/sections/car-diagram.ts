@@ -1,7 +1,3 @@
-import { CAR_HALF_PATHS, TREAD_PATH, TYRE_CENTERS } from '@treadlight/domain/car-outline';
-import { POSITIONS } from '@treadlight/domain/position';
-import type { Rating } from '@treadlight/domain/rating';
-import type { Vehicle } from '@treadlight/domain/vehicle';
 import {
   LineCapStyle,
   popGraphicsState,
@@ -10,10 +6,15 @@ import {
   translate,
   type PDFPage,
   type PDFPageDrawSVGOptions,
-} from 'pdf-lib';
+} from '@cantoo/pdf-lib';
+import { CAR_HALF_PATHS, TREAD_PATH, TYRE_CENTERS } from '@treadlight/domain/car-outline';
+import { POSITIONS } from '@treadlight/domain/position';
+import type { Rating } from '@treadlight/domain/rating';
+import { RATING_TONES } from '@treadlight/domain/status-tones';
+import type { Vehicle } from '@treadlight/domain/vehicle';
 
 import type { Block } from '../layout/blocks';
-import { colors, RATING_TONES, tones } from '../layout/theme';
+import { colors, tones } from '../layout/theme';
 
 const DRAWING_WIDTH = 160;
 const DRAWING_HEIGHT = 298;

@@ -1,13 +1,13 @@
 import type { Inspection } from '@treadlight/domain/inspection';
 import { RATING_LABELS } from '@treadlight/domain/labels';
 import { POSITION_LABELS } from '@treadlight/domain/position';
+import { RATING_TONES } from '@treadlight/domain/status-tones';
 import { computeAgeYears, getAgeNote } from '@treadlight/domain/tyre-age';
 import { describeSevereFindings } from '@treadlight/domain/tyres/labels';
 import type { Tyre } from '@treadlight/domain/tyres/tyre';
 
 import type { Block } from '../layout/blocks';
 import { createNotice } from '../layout/controls';
-import { RATING_TONES } from '../layout/theme';
 import type { SectionContext } from '../report-content';
 
 /** Lists what a reader must know about the tyre that `inspection` alone does not show. */

@@ -7,6 +7,7 @@ import {
 } from '@treadlight/domain/labels';
 import { POSITION_LABELS, type Position } from '@treadlight/domain/position';
 import { computeOverallRating, type Rating } from '@treadlight/domain/rating';
+import { RATING_TONES, SEVERITY_TONES } from '@treadlight/domain/status-tones';
 import { findTyreAt, type Tyre } from '@treadlight/domain/tyres/tyre';
 
 import { addTopMargin, createRow, createStack, type Block } from '../layout/blocks';
@@ -19,7 +20,7 @@ import {
 } from '../layout/controls';
 import type { Section } from '../layout/pages';
 import { createText } from '../layout/text';
-import { RATING_TONES, SEVERITY_TONES, textStyles } from '../layout/theme';
+import { textStyles } from '../layout/theme';
 import type { SectionContext } from '../report-content';
 import { createAnnotatedPhoto } from './annotated-photo';
 import { listInspectionNotices } from './inspection-notices';

@@ -1,16 +1,14 @@
 import { RATING_LABELS } from '@treadlight/domain/labels';
 import { POSITION_LABELS, type Position } from '@treadlight/domain/position';
+import { RATING_TONES, SUMMARY_TONES } from '@treadlight/domain/status-tones';
 import {
   CHECKLIST_ANSWER_LABELS,
   CHECKLIST_ITEM_LABELS,
 } from '@treadlight/domain/tyres/checklist-labels';
 import { formatDepth } from '@treadlight/domain/tyres/depth';
 import { describeOperation, formatTyreName } from '@treadlight/domain/tyres/labels';
-import {
-  summariseVehicle,
-  type SummaryStatus,
-} from '@treadlight/domain/tyres/summary/summarise-vehicle';
-import type { SummaryItem, SummaryLevel } from '@treadlight/domain/tyres/summary/summary-item';
+import { summariseVehicle } from '@treadlight/domain/tyres/summary/summarise-vehicle';
+import type { SummaryItem } from '@treadlight/domain/tyres/summary/summary-item';
 import { findFittedTyre } from '@treadlight/domain/tyres/tyre';
 
 import {
@@ -29,22 +27,13 @@ import {
 } from '../layout/controls';
 import type { Section } from '../layout/pages';
 import { createText } from '../layout/text';
-import { RATING_TONES, textStyles, type Tone } from '../layout/theme';
+import { textStyles } from '../layout/theme';
 import type { SectionContext } from '../report-content';
 import { createCarDiagram } from './car-diagram';
 import { describeVehicle } from './vehicle-text';
 
 const DIAGRAM_WIDTH_PT = 108;
 const AXLE_SPACING_PT = 112;
-
-const SUMMARY_TONES: Record<SummaryStatus | SummaryLevel, Tone> = {
-  urgent: 'danger',
-  caution: 'warning',
-  info: 'neutral',
-  unchecked: 'neutral',
-  incomplete: 'neutral',
-  clear: 'success',
-};
 
 export function createVehicleSection(context: SectionContext): Section {
   const { vehicle, now } = context;

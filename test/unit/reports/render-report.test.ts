@@ -132,6 +132,12 @@ describe('report text', () => {
     expect(summaryPage).toContain('Van □ two');
   });
 
+  it('extracts a letter that an earlier report used only inside an accented letter', async () => {
+    await renderPages(buildReportContent({}, { nickname: 'ώ' }));
+    const [summaryPage] = await renderPages(buildReportContent({}, { nickname: 'ω' }));
+    expect(summaryPage).toContain('ω');
+  });
+
   it('omits formatting and private-use characters', async () => {
     const content = buildReportContent({}, { nickname: 'CAM\u00ADPER\u200E\uF000' });
     const [summaryPage] = await renderPages(content);

@@ -1,13 +1,14 @@
+import { SUMMARY_TONES } from '@treadlight/domain/status-tones';
 import type { SummaryStatus } from '@treadlight/domain/tyres/summary/summarise-vehicle';
 import type { SummaryLevel } from '@treadlight/domain/tyres/summary/summary-item';
 
-import { RATING_APPEARANCES, type StatusAppearance } from '../../ui/status-appearance';
+import type { StatusAppearance } from '../../ui/status-appearance';
 
 export const SUMMARY_APPEARANCES: Record<SummaryStatus | SummaryLevel, StatusAppearance> = {
-  urgent: RATING_APPEARANCES.seek_professional,
-  caution: RATING_APPEARANCES.monitor,
-  clear: RATING_APPEARANCES.good,
-  info: { tone: 'neutral', icon: 'info' },
-  incomplete: { tone: 'neutral', icon: 'pie-chart' },
-  unchecked: { tone: 'neutral', icon: 'pie-chart' },
+  urgent: { tone: SUMMARY_TONES.urgent, icon: 'alert-triangle' },
+  caution: { tone: SUMMARY_TONES.caution, icon: 'eye' },
+  clear: { tone: SUMMARY_TONES.clear, icon: 'check' },
+  info: { tone: SUMMARY_TONES.info, icon: 'info' },
+  incomplete: { tone: SUMMARY_TONES.incomplete, icon: 'pie-chart' },
+  unchecked: { tone: SUMMARY_TONES.unchecked, icon: 'pie-chart' },
 };

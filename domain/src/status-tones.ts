@@ -1,0 +1,31 @@
+import type { Severity } from './analysis';
+import type { Rating } from './rating';
+import type { SummaryStatus } from './tyres/summary/summarise-vehicle';
+import type { SummaryLevel } from './tyres/summary/summary-item';
+
+/** The app and the reports each map a tone to their own colours. */
+export type StatusTone = 'neutral' | 'success' | 'warning' | 'danger';
+
+export const RATING_TONES: Record<Rating, StatusTone> = {
+  good: 'success',
+  monitor: 'warning',
+  seek_professional: 'danger',
+  inconclusive: 'neutral',
+};
+
+export const SEVERITY_TONES: Record<Severity, StatusTone> = {
+  none: 'success',
+  minor: 'neutral',
+  moderate: 'warning',
+  severe: 'danger',
+  unknown: 'neutral',
+};
+
+export const SUMMARY_TONES: Record<SummaryStatus | SummaryLevel, StatusTone> = {
+  urgent: 'danger',
+  caution: 'warning',
+  info: 'neutral',
+  unchecked: 'neutral',
+  incomplete: 'neutral',
+  clear: 'success',
+};
