@@ -12,17 +12,16 @@ import { decodeCursor, encodeCursor } from './page-cursor';
 import { serialiseInspection } from './serialise-inspection';
 
 const PAGE_SIZE = 20;
+const NEWEST_FIRST = [desc(inspections.capturedAt), desc(inspections.id)];
 
 /** Returns matching inspections newest first. Call `loadEntitlement` first, to apply due timeouts. */
 export async function findInspections(
   transaction: Transaction,
   condition: SQL | undefined,
-  limit?: number,
 ): Promise<Inspection[]> {
   const rows = await transaction.query.inspections.findMany({
     where: condition,
-    orderBy: [desc(inspections.capturedAt), desc(inspections.id)],
-    limit,
+    orderBy: NEWEST_FIRST,
     with: { findings: true, photos: true, markings: true },
   });
   const now = new Date();
@@ -72,8 +71,14 @@ export async function loadInspectionPage(
   query: InspectionQuery,
   extraCondition?: SQL,
 ): Promise<Page<Inspection>> {
-  const condition = and(buildCondition(query), extraCondition);
-  const matches = await findInspections(transaction, condition, PAGE_SIZE + 1);
+  // Limiting the ids first stops PostgreSQL from loading the relations of rows beyond the page.
+  const pageIds = transaction
+    .select({ id: inspections.id })
+    .from(inspections)
+    .where(and(buildCondition(query), extraCondition))
+    .orderBy(...NEWEST_FIRST)
+    .limit(PAGE_SIZE + 1);
+  const matches = await findInspections(transaction, sql`${inspections.id} = any(array${pageIds})`);
   const items = matches.slice(0, PAGE_SIZE);
   const lastItem = items.at(-1);
   const hasNextPage = lastItem !== undefined && matches.length > PAGE_SIZE;

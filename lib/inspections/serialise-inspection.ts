@@ -1,4 +1,4 @@
-import { FINDING_AREAS, PHOTO_STEPS } from '@treadlight/domain/analysis';
+import { FINDING_AREAS, PHOTO_STEPS, type MarkingValues } from '@treadlight/domain/analysis';
 import type { Inspection, Photo, TyreMarkings } from '@treadlight/domain/inspection';
 import { computeOverallRating } from '@treadlight/domain/rating';
 import { computeAgeYears } from '@treadlight/domain/tyre-age';
@@ -63,14 +63,23 @@ function serialisePhotos(rows: PhotoRow[]): Photo[] {
     }));
 }
 
-export function serialiseMarkings(row: TyreMarkingsRow, now: Date): TyreMarkings {
-  const dotWeekYear = row.typedDotWeekYear ?? row.dotWeekYear;
+/** A typed value overrides the detected one. */
+export function resolveMarkingValues(
+  row: Omit<TyreMarkingsRow, 'userId' | 'regions'>,
+): MarkingValues {
   return {
     brand: row.typedBrand ?? row.brand,
     sizeCode: row.typedSizeCode ?? row.sizeCode,
     loadSpeed: row.typedLoadSpeed ?? row.loadSpeed,
-    dotWeekYear,
-    ageYears: computeAgeYears(dotWeekYear, now),
+    dotWeekYear: row.typedDotWeekYear ?? row.dotWeekYear,
+  };
+}
+
+function serialiseMarkings(row: TyreMarkingsRow, now: Date): TyreMarkings {
+  const values = resolveMarkingValues(row);
+  return {
+    ...values,
+    ageYears: computeAgeYears(values.dotWeekYear, now),
     detected: {
       brand: row.brand,
       sizeCode: row.sizeCode,
