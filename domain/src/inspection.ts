@@ -7,7 +7,7 @@ import {
   photoStepSchema,
   qualityNoteSchema,
 } from './analysis';
-import { typedMarkingsSchema } from './markings/typed-markings';
+import { typedMarkingsPatchSchema } from './markings/typed-markings';
 import { createPageSchema } from './page';
 import { positionSchema } from './position';
 import { ratingSchema } from './rating';
@@ -82,7 +82,7 @@ export type InspectionQuery = z.infer<typeof inspectionQuerySchema>;
 /** An omitted field is unchanged. A null marking removes the typed value. */
 export const inspectionPatchSchema = z.object({
   notes: createNullableTextSchema(NOTES_MAX_LENGTH, normaliseMultilineText).optional(),
-  markings: typedMarkingsSchema.partial().optional(),
+  markings: typedMarkingsPatchSchema.optional(),
 });
 export type InspectionPatch = z.infer<typeof inspectionPatchSchema>;
 

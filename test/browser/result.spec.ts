@@ -36,6 +36,14 @@ test('a typed date overrides the detected date in the rating', async ({ app }) =
   await expect(app.getText(`Read as ${RECENT_DOT_WEEK_YEAR}`)).toBeVisible();
 });
 
+test('a whole marking typed as the size also fills in the load and speed', async ({ app }) => {
+  await app.getButton('Edit markings').click();
+
+  await app.getField('Size').fill('225/45 R17 94W');
+
+  await expect(app.getField('Load and speed')).toHaveValue('94W');
+});
+
 test('an invalid typed date shows an inline error and keeps the text', async ({ app }) => {
   await app.getButton('Edit markings').click();
 

@@ -41,6 +41,11 @@ function parseTypedSize(text: string): FieldResult {
   };
 }
 
+/** Returns the load and speed that follow the size in `text`, such as `91V` in `205/55 R16 91V`. */
+export function findLoadSpeedAfterSize(text: string): string | undefined {
+  return parseLeadingLoadSpeed(findTyreSize(text)?.textAfter ?? '')?.loadSpeed.code;
+}
+
 function parseTypedLoadSpeed(text: string): FieldResult {
   const match = parseLeadingLoadSpeed(findTyreSize(text)?.textAfter ?? text);
   return match?.textAfter === ''
@@ -82,3 +87,17 @@ export const typedMarkingsSchema = z.object({
 });
 export type TypedMarkingsInput = z.input<typeof typedMarkingsSchema>;
 export type TypedMarkings = z.output<typeof typedMarkingsSchema>;
+
+const sizeInputSchema = z.looseObject({ sizeCode: z.string().trim().max(MAX_MARKING_LENGTH) });
+
+function fillOmittedLoadSpeed(input: unknown): unknown {
+  const { data } = sizeInputSchema.safeParse(input);
+  const loadSpeed = data && findLoadSpeedAfterSize(data.sizeCode);
+  return loadSpeed ? { loadSpeed, ...data } : input;
+}
+
+/** Every field is optional. An omitted `loadSpeed` is taken from the text of `sizeCode`, if it has one. */
+export const typedMarkingsPatchSchema = z.preprocess(
+  fillOmittedLoadSpeed,
+  typedMarkingsSchema.partial(),
+);

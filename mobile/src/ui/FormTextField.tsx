@@ -11,6 +11,7 @@ interface FormTextFieldProps<Input extends FieldValues, Output> extends TextFiel
 export function FormTextField<Input extends FieldValues, Output>({
   control,
   name,
+  onChangeText,
   ...textFieldProps
 }: FormTextFieldProps<Input, Output>) {
   const {
@@ -21,7 +22,10 @@ export function FormTextField<Input extends FieldValues, Output>({
     <TextField
       ref={ref}
       value={String(value ?? '')}
-      onChangeText={onChange}
+      onChangeText={(text) => {
+        onChange(text);
+        onChangeText?.(text);
+      }}
       onBlur={onBlur}
       errorMessage={fieldState.error?.message}
       {...textFieldProps}

@@ -121,6 +121,19 @@ export function defineResultCases(test: ContractTest): void {
     });
   });
 
+  test.for([
+    [{}, '94W'],
+    [{ loadSpeed: '95H' }, '95H'],
+  ])(
+    'a whole marking in sizeCode with %j sets loadSpeed %s',
+    async ([fields, loadSpeed], { user, vehicle }) => {
+      const { id } = await user.completeInspection(vehicle.id);
+      const markings = { sizeCode: '225/45 R17 94W', ...fields };
+      const { body } = await user.patch(`/inspections/${id}`, { markings });
+      expect(body.markings.typed).toMatchObject({ sizeCode: '225/45R17', loadSpeed });
+    },
+  );
+
   test('a typed date changes the rating but not the findings', async ({ user, vehicle }) => {
     const { id, findings } = await user.completeInspection(vehicle.id);
     const { body } = await user.patch(`/inspections/${id}`, { markings: { dotWeekYear: '0315' } });

@@ -8,7 +8,10 @@ import {
 } from '@treadlight/domain/analysis';
 import type { Inspection } from '@treadlight/domain/inspection';
 import { MARKING_LABELS } from '@treadlight/domain/labels';
-import { typedMarkingsSchema } from '@treadlight/domain/markings/typed-markings';
+import {
+  findLoadSpeedAfterSize,
+  typedMarkingsSchema,
+} from '@treadlight/domain/markings/typed-markings';
 import { POSITION_LABELS } from '@treadlight/domain/position';
 import { useForm, useFormState } from 'react-hook-form';
 
@@ -39,7 +42,7 @@ export function EditMarkingsScreen() {
 
 function MarkingsForm({ inspection }: { inspection: Inspection }) {
   const detected = inspection.markings?.detected ?? EMPTY_MARKING_VALUES;
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(typedMarkingsSchema),
     defaultValues: markingValuesSchema.parse(inspection.markings ?? EMPTY_MARKING_VALUES),
   });
@@ -48,6 +51,11 @@ function MarkingsForm({ inspection }: { inspection: Inspection }) {
   const saveMarkings = handleSubmit((values) =>
     editor.savePatch({ markings: omitDetectedValues(values, detected) }),
   );
+
+  function fillLoadSpeed(sizeText: string): void {
+    const loadSpeed = findLoadSpeedAfterSize(sizeText);
+    if (loadSpeed) setValue('loadSpeed', loadSpeed, { shouldDirty: true, shouldValidate: true });
+  }
 
   return (
     <Screen
@@ -72,6 +80,7 @@ function MarkingsForm({ inspection }: { inspection: Inspection }) {
               : `Read as ${detected[field]}. Leave blank to use that.`
           }
           autoCorrect={false}
+          onChangeText={field === 'sizeCode' ? fillLoadSpeed : undefined}
         />
       ))}
       {editor.discardDialog}
