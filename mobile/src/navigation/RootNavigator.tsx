@@ -14,6 +14,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useAccount } from '../data/account';
 import { useSession } from '../data/session';
 import { ReminderScheduler } from '../features/reminders/ReminderScheduler';
+import { ReminderTapHandler } from '../features/reminders/ReminderTapHandler';
 import { colors, fonts } from '../theme';
 import { ToastHost } from '../ui/ToastHost';
 
@@ -97,6 +98,7 @@ export function RootNavigator() {
         </Stack.Protected>
       </Stack>
       <ReminderScheduler />
+      {isSignedIn && !needsDisclaimer && <ReminderTapHandler />}
       <ToastHost />
     </ThemeProvider>
   );

@@ -22,9 +22,9 @@ function createScheduler(): NotificationScheduler {
     },
     async replaceSchedule(notifications) {
       await Notifications.cancelAllScheduledNotificationsAsync();
-      for (const { title, body, date } of notifications) {
+      for (const { title, body, date, path } of notifications) {
         await Notifications.scheduleNotificationAsync({
-          content: { title, body },
+          content: { title, body, data: { path } },
           trigger: {
             type: Notifications.SchedulableTriggerInputTypes.DATE,
             date,
@@ -32,6 +32,17 @@ function createScheduler(): NotificationScheduler {
           },
         });
       }
+    },
+    subscribeToTaps(onTap) {
+      function handleResponse(response: ExpoNotifications.NotificationResponse | null): void {
+        const path = response?.notification.request.content.data?.path;
+        if (typeof path !== 'string') return;
+        Notifications.clearLastNotificationResponse();
+        onTap(path);
+      }
+      handleResponse(Notifications.getLastNotificationResponse());
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      return () => subscription.remove();
     },
   };
 }

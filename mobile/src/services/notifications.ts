@@ -2,6 +2,8 @@ export interface LocalNotification {
   title: string;
   body: string;
   date: Date;
+  /** The route that a tap opens. */
+  path: string;
 }
 
 export interface NotificationScheduler {
@@ -9,4 +11,6 @@ export interface NotificationScheduler {
   requestPermission(): Promise<boolean>;
   /** Cancels every scheduled notification, then schedules `notifications`. */
   replaceSchedule(notifications: LocalNotification[]): Promise<void>;
+  /** Reports each tap once, including the one that launched the app. Returns the unsubscriber. */
+  subscribeToTaps(onTap: (path: string) => void): () => void;
 }

@@ -17,6 +17,7 @@ function createDeviceState() {
     /** The permissions that the user denies when prompted. */
     deniedPrompts: new Set<PermissionName>(),
     notifications: new Set<ScheduledNotification>(),
+    tappedNotification: null as ScheduledNotification | null,
   };
 }
 

@@ -3,6 +3,8 @@ import { device, requestPermission, type ScheduledNotification } from './device'
 export const AndroidImportance = { DEFAULT: 5 };
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
 
+const responseListeners = new Set();
+
 export const setNotificationChannelAsync = jest.fn();
 
 export function requestPermissionsAsync() {
@@ -15,4 +17,23 @@ export async function cancelAllScheduledNotificationsAsync() {
 
 export async function scheduleNotificationAsync(notification: ScheduledNotification) {
   device.notifications.add(notification);
+}
+
+export function getLastNotificationResponse() {
+  return device.tappedNotification && { notification: { request: device.tappedNotification } };
+}
+
+export function clearLastNotificationResponse() {
+  device.tappedNotification = null;
+}
+
+export function addNotificationResponseReceivedListener(listener) {
+  responseListeners.add(listener);
+  return { remove: () => responseListeners.delete(listener) };
+}
+
+export async function tapNotification(notification: ScheduledNotification) {
+  device.tappedNotification = notification;
+  const response = getLastNotificationResponse();
+  for (const listener of responseListeners) listener(response);
 }

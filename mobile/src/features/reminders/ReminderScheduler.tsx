@@ -26,6 +26,7 @@ function listNotifications(vehicles: Vehicle[], settings: ReminderSettings): Loc
       title: 'Time to check your tyres',
       body: `${vehicle.nickname} is due a check. It only takes a few minutes.`,
       date,
+      path: `/vehicles/${vehicle.id}`,
     })),
   );
 }
