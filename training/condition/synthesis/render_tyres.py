@@ -20,7 +20,6 @@ from training.rendering.camera_response import apply_camera_response
 from training.rendering.renderer import Renderer
 from training.rendering.scene import Scene
 
-SIDE_PX = 320
 TREAD_MASK_CHANNEL = 2
 SCENE_SAMPLERS = {
     "tread": sample_tread_scene,
@@ -29,19 +28,19 @@ SCENE_SAMPLERS = {
     "other": sample_bodywork_scene,
 }
 VIEW_LABEL_CYCLE = (
-    *[("tread", "sound")] * 4,
-    *[("tread", "worn")] * 2,
+    *[("tread", "sound")] * 7,
+    *[("tread", "worn")] * 4,
     *[("sidewall", "sound")] * 2,
     *[("sidewall", "bulge")] * 2,
     *[("wheel", "sound")] * 2,
     ("wheel", "bulge"),
-    *[("other", "not-a-tyre")] * 2,
+    ("other", "not-a-tyre"),
 )
 
 
 def compute_tread_box(masks: FloatImage) -> Box:
     is_tread = masks[..., TREAD_MASK_CHANNEL] > 0.5
-    left, top, width, height = np.array(cv2.boundingRect(is_tread.astype(np.uint8))) / SIDE_PX
+    left, top, width, height = np.array(cv2.boundingRect(is_tread.astype(np.uint8))) / len(masks)
     return Box("worn", left, top, left + width, top + height)
 
 
@@ -59,11 +58,13 @@ def compute_bulge_box(scene: Scene) -> Box:
     return Box("bulge", left, top, left + 2 * radius, top + 2 * radius)
 
 
-def render_photos(indices: range, pass_count: int, output_directory: Path) -> list[Photo]:
-    renderer = Renderer(SIDE_PX, SIDE_PX)
+def render_photos(
+    indices: range, side_px: int, pass_count: int, output_directory: Path
+) -> list[Photo]:
+    renderer = Renderer(side_px, side_px)
     photos = []
     for index in indices:
-        rng = np.random.default_rng(index)
+        rng = np.random.default_rng((side_px, index))
         view, label = VIEW_LABEL_CYCLE[index % len(VIEW_LABEL_CYCLE)]
         scene = SCENE_SAMPLERS[view](label != "sound", rng)
         rendering = renderer.render_scene(scene, pass_count)
@@ -88,6 +89,7 @@ def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("output_directory", type=Path)
     parser.add_argument("--count", type=int, default=600)
+    parser.add_argument("--side-px", type=int, default=320)
     parser.add_argument("--passes", type=int, default=2)
     parser.add_argument("--workers", type=int, default=1)
     arguments = parser.parse_args()
@@ -99,6 +101,7 @@ def main() -> None:
             executor.submit(
                 render_photos,
                 range(worker_index, arguments.count, arguments.workers),
+                arguments.side_px,
                 arguments.passes,
                 arguments.output_directory,
             )

@@ -10,7 +10,9 @@ from training.condition.imaging import FloatImage, as_float_image
 from training.condition.synthesis.tread_patterns import NEW_TREAD_DEPTH, generate_worn_tread_map
 from training.rendering.random_scene import sample_scene
 from training.rendering.random_wheel import sample_log_uniform
-from training.rendering.scene import Camera, Scene, Vector3
+from training.rendering.scene import Camera, Lighting, Scene, Vector3
+
+TORCH_PROBABILITY = 0.15
 
 
 def aim_camera(
@@ -27,12 +29,20 @@ def aim_camera(
     return Camera(position, target, half_field_tangent, roll=rng.normal(0, 0.1))
 
 
+def sample_torch_lighting(daylight: Lighting, camera: Camera, rng: Generator) -> Lighting:
+    """Sometimes lights the tyre from the camera, which leaves no shadow in the grooves."""
+    if rng.random() > TORCH_PROBABILITY:
+        return daylight
+    x, y, z = np.subtract(camera.position, camera.target) + rng.normal(0, 0.015, 3)
+    return replace(daylight, sun_direction=(x, y, z), sun_colour=(5, 5, 5), foliage_shadow=0)
+
+
 def sample_wear_profile(is_worn: bool, rng: Generator) -> FloatImage:
     if not is_worn:
-        return as_float_image(rng.uniform(-0.002, 0.0032) + rng.normal(0, 0.0002, 5))
+        return as_float_image(rng.uniform(-0.002, 0.0036) + rng.normal(0, 0.0002, 5))
     even, centre, shoulder = [1, 1, 1, 1, 1], [0.75, 1, 1.05, 1, 0.75], [1.15, 1.1, 1, 0.85, 0.7]
     shape = np.array([even, even, centre, shoulder, shoulder[::-1]])[rng.integers(5)]
-    return as_float_image(rng.uniform(0.0063, 0.0077) * shape)
+    return as_float_image(rng.uniform(0.0061, 0.0077) * shape)
 
 
 def sample_tread_scene(is_worn: bool, rng: Generator) -> Scene:
@@ -51,14 +61,16 @@ def sample_tread_scene(is_worn: bool, rng: Generator) -> Scene:
     height = tyre.outer_radius * math.sin(0.6 * elevation)
     target = (reach * math.cos(steering), height, reach * math.sin(steering) + rng.normal(0, 0.02))
     azimuth = math.pi / 2 - steering - rng.triangular(-0.15, 0.05, 0.75)
+    camera = aim_camera(target, azimuth, elevation, sample_log_uniform(rng, 0.07, 0.3), rng)
     return replace(
         scene,
         tyre=tyre,
+        lighting=sample_torch_lighting(scene.lighting, camera, rng),
         body=replace(scene.body, is_present=rng.random() < 0.75, arch_centre=(0, 0.03)),
         ground=replace(scene.ground, verge_z=100),
         tread_map=generate_worn_tread_map(tyre, sample_wear_profile(is_worn, rng), rng),
         steering_angle=-steering,
-        camera=aim_camera(target, azimuth, elevation, sample_log_uniform(rng, 0.08, 0.3), rng),
+        camera=camera,
     )
 
 
@@ -72,14 +84,14 @@ def sample_side_scene(has_bulge: bool, map_resolution: int, rng: Generator) -> S
     tyre = replace(
         scene.tyre,
         slot_depth=NEW_TREAD_DEPTH,
-        blister_height=size * rng.uniform(0.35, 0.65) if has_bulge else 0,
+        blister_height=size * rng.uniform(0.3, 0.75) if has_bulge else 0,
         blister_centre=(radius * math.sin(angle), radius * math.cos(angle)),
         blister_size=(size, min(size * rng.uniform(0.8, 1.5), 0.4 * sidewall_height)),
     )
     return replace(
         scene,
         tyre=tyre,
-        body=replace(scene.body, arch_centre=(0, 0.01)),
+        body=replace(scene.body, arch_centre=(0, 0.02)),
         tread_map=generate_worn_tread_map(tyre, sample_wear_profile(False, rng), rng),
         steering_angle=0,
     )
@@ -90,7 +102,7 @@ def sample_sidewall_scene(has_bulge: bool, rng: Generator) -> Scene:
     half_extent = sample_log_uniform(rng, 0.08, 0.22)
     x, y = scene.tyre.blister_centre + rng.uniform(-0.35, 0.35, 2) * half_extent
     target = (x, y, scene.tyre.half_width)
-    camera = aim_camera(target, rng.uniform(-0.8, 0.8), rng.uniform(0, 0.7), half_extent, rng)
+    camera = aim_camera(target, rng.uniform(-1.1, 1.1), rng.uniform(0, 0.7), half_extent, rng)
     return replace(scene, camera=camera)
 
 
