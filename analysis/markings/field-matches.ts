@@ -25,6 +25,7 @@ const MAX_ANCHOR_COST = 7;
 const MAX_LOAD_SPEED_FRAMES = 56;
 const ISOLATED_LOAD_SPEED_COST = 2.5;
 const OVAL_DATE_COST = 1;
+const TIN_GROUP_LENGTH = 4;
 
 function getTextBefore(frames: FrameCosts[], match: LexiconMatch): string {
   return decodeBestPath(frames.slice(0, match.startFrame));
@@ -63,8 +64,12 @@ function computeDateContextCost(frames: FrameCosts[], match: LexiconMatch, dot?:
   const textBefore = getTextBefore(frames, match);
   const isInOval = /<[0-9A-Z ]*$/.test(textBefore) && /^ ?>/.test(textAfter);
   const precedingSymbols = textBefore.replace(/.*DOT|[ <>]/g, '').slice(-8);
+  // Directly after "DOT" and one group, four digits can be the manufacturer's code.
+  const minSymbolCount = dot ? TIN_GROUP_LENGTH + 1 : TIN_GROUP_LENGTH;
   const followsTinGroups =
-    precedingSymbols.length >= 5 && /\d/.test(precedingSymbols) && /[A-Z]/.test(precedingSymbols);
+    precedingSymbols.length >= minSymbolCount &&
+    /\d/.test(precedingSymbols) &&
+    /[A-Z]/.test(precedingSymbols);
   return isInOval && followsTinGroups ? OVAL_DATE_COST : Infinity;
 }
 

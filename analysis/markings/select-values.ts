@@ -29,13 +29,19 @@ function getVotingKey(field: MarkingField, { value }: Candidate): string {
   return field === 'sizeCode' ? value.replace(/\D/g, '') : value;
 }
 
+/** The end of a dual load index, such as 112N in 117/112N, is not an alternative reading. */
+function isCompetitor(field: MarkingField, candidate: Candidate, best: Candidate): boolean {
+  const isSuffixOfBest = best.value.endsWith(`/${candidate.value}`);
+  return !isSuffixOfBest && getVotingKey(field, candidate) !== getVotingKey(field, best);
+}
+
 /** Returns a line's best candidate and its odds against every other reading of that line. */
 function computeVotes(candidates: Candidate[], field: MarkingField) {
   const [best] = candidates.toSorted((first, second) => first.cost - second.cost);
   if (!best) return [];
   const key = getVotingKey(field, best);
   const competingLikelihood = candidates
-    .filter((candidate) => getVotingKey(field, candidate) !== key)
+    .filter((candidate) => isCompetitor(field, candidate, best))
     .reduce((sum, { cost }) => sum + Math.exp(-cost), Math.exp(-THRESHOLDS[field].absenceCost));
   return [{ candidate: best, key, odds: Math.exp(-best.cost) / competingLikelihood }];
 }
@@ -48,7 +54,8 @@ function selectValue(lines: LineCandidates[], field: MarkingField): SelectedValu
   const supportingOdds = votes
     .filter(({ key }) => key === best.key)
     .reduce((sum, { odds }) => sum + odds, 0);
-  const opposingOdds = votes.find(({ key }) => key !== best.key)?.odds ?? 0;
+  const opposingOdds =
+    votes.find(({ candidate }) => isCompetitor(field, candidate, best.candidate))?.odds ?? 0;
   const logOdds = Math.log(supportingOdds / Math.max(1, opposingOdds));
   return logOdds >= THRESHOLDS[field].minLogOdds ? { ...best.candidate, logOdds } : null;
 }

@@ -57,6 +57,10 @@ describe('recognised load and speed', () => {
     expect(interpretLines('97W M+S').markings.loadSpeed).toBe('97W');
   });
 
+  it('keeps a dual load index whose slash is faint', () => {
+    expect(interpretLines('225/75R16 118[/ ]116R').markings.loadSpeed).toBe('118/116R');
+  });
+
   it('is blank when the size cannot carry that load', () => {
     expect(interpretLines('205/55R16 61V').markings.loadSpeed).toBeNull();
   });
@@ -74,6 +78,7 @@ describe('recognised date', () => {
     ['DOT HD7R 08NX 5323', '5323'],
     ['DOT 1VR 1OOWNM <3724>', '3724'],
     ['7R 08NX <2319>', '2319'],
+    ['08NX <2319>', '2319'],
     ['DOT U2LL 1023 4419', '4419'],
   ])('reads %s', (line, expected) => {
     expect(interpretLines(line).markings.dotWeekYear).toBe(expected);
