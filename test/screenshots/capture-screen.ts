@@ -19,7 +19,10 @@ export async function captureScreen(page: Page, screenName: string): Promise<voi
     const sizeName = `${viewport.width}x${viewport.height}`;
     await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, sizeName, `${screenName}.png`) });
   }
-  expect.soft(await listSeriousViolations(page), `axe violations on ${screenName}`).toEqual([]);
+  // Polled, because text that is still fading in or out has too little contrast.
+  await expect
+    .poll(() => listSeriousViolations(page), `axe violations on ${screenName}`)
+    .toEqual([]);
 }
 
 async function listSeriousViolations(page: Page): Promise<string[]> {

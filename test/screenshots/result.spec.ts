@@ -3,6 +3,7 @@ import { readSamplePhotos } from '@/dev/sample-photos';
 import type { AppPage } from '../browser/support/app-page';
 import { expect, test } from '../browser/support/fixtures';
 import type { TestUser } from '../support/test-user';
+import { waitUntil } from '../support/wait-until';
 import { API_HOST } from '../support/web-app';
 import { captureScreen } from './capture-screen';
 
@@ -46,9 +47,10 @@ test('editing a result', async ({ app, page, user }) => {
   await app.getField('Size').fill('205');
   await app.getButton('Save').click();
   await captureScreen(page, 'markings-form-error');
-  await app.getField('Size').fill('205/60 R16');
+  await app.getField('Size').fill('205/60 R16 92H');
+  await captureScreen(page, 'markings-form-whole-marking');
   await app.getButton('Save').click();
-  await expect(app.getText('Typed')).toBeVisible();
+  await expect(app.getText('Typed').first()).toBeVisible();
   await app.getHeading('Markings').evaluate((element) => element.scrollIntoView());
   await captureScreen(page, 'result-typed-markings');
 
@@ -73,14 +75,19 @@ test('upload states', async ({ app, backend, page, user }) => {
   await expect(app.getHeading('Will send when online')).toBeVisible();
   await captureScreen(page, 'result-queued');
 
+  let heldUpload;
   await page.route(
     (url) => url.hostname === API_HOST && url.pathname === '/inspections',
     async (route) => {
-      if (route.request().method() === 'POST') await captureScreen(page, 'result-sending');
-      await route.continue();
+      if (route.request().method() === 'POST' && !heldUpload) heldUpload = route;
+      else await route.continue();
     },
   );
   await app.enableNetwork();
+  await waitUntil(() => heldUpload);
+  await captureScreen(page, 'result-sending');
+
+  await heldUpload.continue();
   await expect(app.getHeading('Analysing')).toBeVisible();
   await captureScreen(page, 'result-analysing');
 });
