@@ -5,8 +5,8 @@ import { getFloatOutput, openModelSession, type InferenceOptions } from '../mode
 import { createDefectMap, type DefectMap } from './defect-map';
 
 export type Defect = 'worn' | 'cracked' | 'bulge';
-/** The `tyre` map is high wherever the network recognises a tyre, sound or not. */
-export type DefectMaps = Record<Defect | 'tyre', DefectMap>;
+/** The `tyre` map is high on any tyre, sound or not, and `soundTread` on deep grooves. */
+export type DefectMaps = Record<Defect | 'tyre' | 'soundTread', DefectMap>;
 
 export interface DefectDetector {
   /** Runs the network on `image` resized to an area of about `sidePx` squared. */
@@ -36,6 +36,7 @@ export async function createDefectDetector(options: InferenceOptions): Promise<D
         cracked: readChannel(1),
         bulge: readChannel(2),
         tyre: readChannel(3),
+        soundTread: readChannel(4),
       };
     },
   };

@@ -19,9 +19,11 @@ export const OVERVIEW_SIDE_PX = 352;
 const TRANSPOSED_SIDE_PX = 288;
 const DETAIL_SIDE_PX = 704;
 
-const PEAK_CELL_COUNTS: Record<Defect, number> = { worn: 64, cracked: 48, bulge: 4 };
+const PEAK_CELL_COUNTS: Record<Defect, number> = { worn: 32, cracked: 48, bulge: 12 };
+const SOUND_TREAD_PEAK_CELL_COUNT = 64;
+const SOUND_TREAD_WEIGHT = 0.5;
 
-/** Wear and bulges are scored at two sizes and orientations, which steadies their scores. */
+/** Each defect is scored at two sizes, which steadies its score. */
 export async function findCloseUpEvidence(
   { detectDefects }: DefectDetector,
   step: 'tread' | 'sidewall',
@@ -34,9 +36,10 @@ export async function findCloseUpEvidence(
     detectDefects(image, DETAIL_SIDE_PX),
   ]);
   return [
-    summariseMaps(step, 'worn', [overview.worn, transposed.worn]),
+    summariseWear(step, overview, transposed),
     summariseMaps(step, 'bulge', [overview.bulge, transposed.bulge]),
-    summariseMaps(step, 'cracked', [detail.cracked]),
+    // The detail pass has twice the overview's weight.
+    summariseMaps(step, 'cracked', [detail.cracked, detail.cracked, overview.cracked]),
   ];
 }
 
@@ -47,15 +50,30 @@ export function findWheelEvidence(overview: DefectMaps, wheel: WheelGeometry): D
   ];
 }
 
+/** Deep grooves count against wear, so that an abraded but sound tread is not flagged. */
+function summariseWear(
+  step: PhotoStep,
+  upright: DefectMaps,
+  transposed: DefectMaps,
+): DefectEvidence {
+  const wear = summariseMaps(step, 'worn', [upright.worn, transposed.worn]);
+  const soundMaps = [upright.soundTread, transposed.soundTread];
+  const soundScore = computeMeanPeakScore(soundMaps, SOUND_TREAD_PEAK_CELL_COUNT);
+  return { ...wear, score: wear.score - SOUND_TREAD_WEIGHT * soundScore };
+}
+
 /** The score is the mean over `maps`; the box comes from the first, which must be upright. */
 function summariseMaps(
   step: PhotoStep,
   defect: Defect,
   maps: [DefectMap, ...DefectMap[]],
 ): DefectEvidence {
-  const scores = maps.map((map) => computePeakScore(map, PEAK_CELL_COUNTS[defect]));
-  const score = scores.reduce((sum, value) => sum + value) / scores.length;
+  const score = computeMeanPeakScore(maps, PEAK_CELL_COUNTS[defect]);
   return { step, defect, score, box: findPeakBox(maps[0]) };
+}
+
+function computeMeanPeakScore(maps: DefectMap[], cellCount: number): number {
+  return maps.reduce((sum, map) => sum + computePeakScore(map, cellCount), 0) / maps.length;
 }
 
 function transposeImage({ luma, width, height }: GreyImage): GreyImage {

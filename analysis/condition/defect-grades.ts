@@ -30,42 +30,42 @@ const TORN_SIDEWALL = 'The rubber here looks worn or torn. Have it looked at soo
 export const DEFECT_GRADES: Record<PhotoStep, Partial<Record<Defect, DefectGrade[]>>> = {
   tread: {
     worn: [
-      { minScore: 1.1, severity: 'severe', summary: WORN_OUT },
-      { minScore: 0.3, severity: 'moderate', summary: WORN },
-      { minScore: -0.6, severity: 'moderate', summary: POSSIBLY_WORN },
+      { minScore: 1.3, severity: 'severe', summary: WORN_OUT },
+      { minScore: 0, severity: 'moderate', summary: WORN },
+      { minScore: -1.35, severity: 'moderate', summary: POSSIBLY_WORN },
     ],
     cracked: [
-      { minScore: 3.6, severity: 'moderate', summary: CRACKS },
-      { minScore: 2.7, severity: 'moderate', summary: POSSIBLE_CRACKS },
+      { minScore: 2.6, severity: 'moderate', summary: CRACKS },
+      { minScore: 1.55, severity: 'moderate', summary: POSSIBLE_CRACKS },
     ],
-    bulge: [{ minScore: 2.15, severity: 'moderate', summary: POSSIBLE_BULGE }],
+    bulge: [{ minScore: 1.9, severity: 'moderate', summary: POSSIBLE_BULGE }],
   },
   sidewall: {
     bulge: [
-      { minScore: 2.9, severity: 'severe', summary: BULGE },
-      { minScore: 2.15, severity: 'moderate', summary: POSSIBLE_BULGE },
+      { minScore: 2.7, severity: 'severe', summary: BULGE },
+      { minScore: 1.9, severity: 'moderate', summary: POSSIBLE_BULGE },
     ],
     cracked: [
-      { minScore: 5.5, severity: 'severe', summary: BAD_CRACKS },
-      { minScore: 3.6, severity: 'moderate', summary: CRACKS },
-      { minScore: 2.7, severity: 'moderate', summary: POSSIBLE_CRACKS },
+      { minScore: 4.8, severity: 'severe', summary: BAD_CRACKS },
+      { minScore: 2.6, severity: 'moderate', summary: CRACKS },
+      { minScore: 1.55, severity: 'moderate', summary: POSSIBLE_CRACKS },
     ],
     worn: [{ minScore: 0.6, severity: 'moderate', summary: TORN_SIDEWALL }],
   },
   wheel: {
     bulge: [
-      { minScore: 4.2, severity: 'severe', summary: BULGE },
-      { minScore: 3.3, severity: 'moderate', summary: POSSIBLE_BULGE },
+      { minScore: 3.3, severity: 'severe', summary: BULGE },
+      { minScore: 2.6, severity: 'moderate', summary: POSSIBLE_BULGE },
     ],
-    cracked: [{ minScore: 2.7, severity: 'moderate', summary: POSSIBLE_CRACKS }],
+    cracked: [{ minScore: 1.55, severity: 'moderate', summary: POSSIBLE_CRACKS }],
   },
 };
 
 /** Platt scaling of each defect's score, fitted on held-out photos with equal class weights. */
 const CALIBRATION: Record<Defect, { midpoint: number; slope: number }> = {
-  worn: { midpoint: -0.7, slope: 1.3 },
-  cracked: { midpoint: 2.7, slope: 1.8 },
-  bulge: { midpoint: 1.6, slope: 2.5 },
+  worn: { midpoint: -0.55, slope: 1.3 },
+  cracked: { midpoint: 1.75, slope: 3 },
+  bulge: { midpoint: 1.4, slope: 3.1 },
 };
 
 export function computeDefectProbability(defect: Defect, score: number): number {

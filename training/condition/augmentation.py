@@ -46,6 +46,15 @@ def add_mud(image: FloatImage, rng: Generator) -> FloatImage:
     return as_float_image(image + mask * rng.uniform(0.2, 0.9) * (0.1 + 0.5 * image))
 
 
+def add_grit(image: FloatImage, rng: Generator) -> FloatImage:
+    """Scatters the light stones and dark pits that a tread collects on the road."""
+    particles = create_noise(rng, image.shape, rng.uniform(1.5, 5))
+    particles *= 1 + 0.15 * create_noise(rng, image.shape, 60)
+    stones = np.clip(particles - rng.uniform(2, 3), 0, 0.5)
+    pits = np.clip(-particles - rng.uniform(1.8, 3), 0, 0.5)
+    return as_float_image(image * (1 + rng.uniform(0, 2) * stones - rng.uniform(0, 1) * pits))
+
+
 def add_strokes(image: FloatImage, rng: Generator) -> FloatImage:
     """Draws chalk marks or light scuffs."""
     mask = np.zeros(image.shape, np.uint8)
@@ -103,6 +112,7 @@ SCENE_EFFECT_PROBABILITIES = {
     add_dust: 0.5,
     add_abrasion: 0.35,
     add_mud: 0.2,
+    add_grit: 0.25,
     add_strokes: 0.15,
     add_shadow: 0.2,
     vary_exposure: 0.9,

@@ -11,7 +11,9 @@ from numpy.random import Generator
 from torch.utils.data import Dataset
 
 from training.condition.augmentation import augment_crop
+from training.condition.crop_configs import CropConfig
 from training.condition.defect_labels import (
+    CHANNELS,
     DEFECTS,
     NEGATIVE,
     POSITIVE,
@@ -31,9 +33,6 @@ from training.condition.imaging import (
 from training.condition.photos import Photo, Pixels, load_pixels
 from training.rendering.random_wheel import sample_log_uniform
 
-CROP_SIDE_PX = 288
-CELL_COUNT = CROP_SIDE_PX // OUTPUT_STRIDE_PX
-
 
 def compute_sampling_probabilities(
     photos: Sequence[Photo], source_weights: dict[str, float]
@@ -47,16 +46,9 @@ def compute_sampling_probabilities(
     return list(weights / weights.sum())
 
 
-def sample_scaled_side(photo: Photo, native_side_px: float, rng: Generator) -> float:
-    """Returns the geometric mean of width and height at which to crop the photo."""
-    if photo.label == "cracked":
-        # Hairline cracks vanish when reduced further, and the label would then be wrong.
-        return sample_log_uniform(rng, np.clip(0.6 * native_side_px, 300, 560), 780)
-    is_detail_crop = photo.view == "close-up" or rng.random() < 0.15
-    return sample_log_uniform(rng, 320, 800) if is_detail_crop else rng.uniform(240, 420)
-
-
-def sample_crop_transform(photo: Photo, width: int, height: int, rng: Generator) -> FloatImage:
+def sample_crop_transform(
+    photo: Photo, width: int, height: int, crop_side_px: int, rng: Generator
+) -> FloatImage:
     """Returns the 2x3 affine matrix from crop pixels to pixels of the scaled photo."""
     tilt = rng.uniform(-0.8, 0.8) if rng.random() < 0.35 else rng.normal(0, 0.06)
     angle = tilt + rng.integers(4) * math.pi / 2
@@ -64,15 +56,15 @@ def sample_crop_transform(photo: Photo, width: int, height: int, rng: Generator)
     linear = rotation @ np.diag([rng.choice([-1, 1]), 1])
 
     size = np.array([width, height])
-    max_offset = np.maximum(size - CROP_SIDE_PX, 0) / 2 + 0.1 * CROP_SIDE_PX
+    max_offset = np.maximum(size - crop_side_px, 0) / 2 + 0.1 * crop_side_px
     offset = rng.uniform(-max_offset, max_offset)
     boxes = get_defect_boxes(photo)
     if boxes and rng.random() < 0.6:
         box = boxes[rng.integers(len(boxes))]
         target = rng.uniform([box.left, box.top], [box.right, box.bottom])
-        jitter = rng.uniform(-0.2, 0.2, 2) * CROP_SIDE_PX
+        jitter = rng.uniform(-0.2, 0.2, 2) * crop_side_px
         offset = np.clip((target - 0.5) * size + jitter, -max_offset, max_offset)
-    translation = size / 2 + offset - linear @ np.full(2, CROP_SIDE_PX / 2)
+    translation = size / 2 + offset - linear @ np.full(2, crop_side_px / 2)
     return as_float_image(np.column_stack([linear, translation]))
 
 
@@ -83,23 +75,29 @@ def reflect_into_unit_interval(values: FloatImage) -> FloatImage:
 def is_defect_in_crop(photo: Photo, labels: CellLabels, photo_area_px: int) -> bool:
     boxes = get_defect_boxes(photo)
     box_area = sum((box.right - box.left) * (box.bottom - box.top) for box in boxes)
-    visible_area_px = int((labels == POSITIVE).sum()) * OUTPUT_STRIDE_PX**2
-    return visible_area_px >= min(0.5 * box_area * photo_area_px, 0.3 * CROP_SIDE_PX**2)
+    box_cell_count = box_area * photo_area_px / OUTPUT_STRIDE_PX**2
+    return bool((labels == POSITIVE).sum() >= min(0.5 * box_cell_count, 0.3 * labels[0].size))
+
+
+def load_grey_images(photos: Sequence[Photo]) -> list[Pixels]:
+    with ThreadPoolExecutor() as executor:
+        return list(executor.map(lambda photo: load_pixels(photo, "L"), photos))
 
 
 class DefectDataset(Dataset[tuple[Pixels, CellLabels]]):
     def __init__(
-        self, photos: Sequence[Photo], source_weights: dict[str, float], crop_count: int, seed: int
+        self, photos: Sequence[Photo], images: Sequence[Pixels], config: CropConfig, seed: int
     ) -> None:
         self.photos = photos
-        with ThreadPoolExecutor() as executor:
-            self.images = list(executor.map(lambda photo: load_pixels(photo, "L"), photos))
+        self.images = images
+        self.config = config
         self.backgrounds = [
-            image for photo, image in zip(photos, self.images, strict=True) if photo.view == "other"
+            image for photo, image in zip(photos, images, strict=True) if photo.view == "other"
         ]
         self.seed = seed
+        probabilities = compute_sampling_probabilities(photos, config.source_weights)
         self.photo_indices = np.random.default_rng(seed).choice(
-            len(photos), crop_count, p=compute_sampling_probabilities(photos, source_weights)
+            len(photos), config.crop_count, p=probabilities
         )
 
     def __len__(self) -> int:
@@ -111,8 +109,8 @@ class DefectDataset(Dataset[tuple[Pixels, CellLabels]]):
         pixels = self.images[self.photo_indices[index]]
 
         native_side_px = math.sqrt(pixels.size)
-        scale = sample_scaled_side(photo, native_side_px, rng) / native_side_px
-        stretch = sample_log_uniform(rng, 0.85, 1.18)
+        scale = self.config.sample_scaled_side(photo, native_side_px, rng) / native_side_px
+        stretch = sample_log_uniform(rng, 0.82, 1.22)
         width = round(pixels.shape[1] * scale * stretch)
         height = round(pixels.shape[0] * scale / stretch)
         image = resize_pixels(pixels, width, height)
@@ -120,6 +118,7 @@ class DefectDataset(Dataset[tuple[Pixels, CellLabels]]):
         crop, labels = self.crop_photo(photo, image, rng)
         if not is_defect_in_crop(photo, labels[: len(DEFECTS)], image.size):
             labels[labels == POSITIVE] = UNLABELLED
+        labels[np.isin(CHANNELS, self.config.unlabelled_channels)] = UNLABELLED
         # Photos that were enlarged are already soft; the others are degraded to match them.
         min_resolution_factor = min(1, (0.75 if photo.label == "cracked" else 0.35) * max(scale, 1))
         return augment_crop(crop, min_resolution_factor, rng)[np.newaxis], labels
@@ -129,16 +128,18 @@ class DefectDataset(Dataset[tuple[Pixels, CellLabels]]):
     ) -> tuple[FloatImage, CellLabels]:
         """Fills the area outside the photo with its reflection or with a tyre-free background."""
         height, width = image.shape
-        transform = sample_crop_transform(photo, width, height, rng)
+        crop_side_px = self.config.side_px
+        cell_count = crop_side_px // OUTPUT_STRIDE_PX
+        transform = sample_crop_transform(photo, width, height, crop_side_px, rng)
         cell_x, cell_y = (
             (indices + 0.5) * OUTPUT_STRIDE_PX
-            for indices in create_coordinate_grid((CELL_COUNT, CELL_COUNT))
+            for indices in create_coordinate_grid((cell_count, cell_count))
         )
         x = (transform[0, 0] * cell_x + transform[0, 1] * cell_y + transform[0, 2]) / width
         y = (transform[1, 0] * cell_x + transform[1, 1] * cell_y + transform[1, 2]) / height
         labels = label_cells(photo, reflect_into_unit_interval(x), reflect_into_unit_interval(y))
 
-        crop = np.zeros((CROP_SIDE_PX, CROP_SIDE_PX), np.uint8)
+        crop = np.zeros((crop_side_px, crop_side_px), np.uint8)
         border_mode = cv2.BORDER_REFLECT
         if rng.random() < 0.5:
             background = self.backgrounds[rng.integers(len(self.backgrounds))]

@@ -7,7 +7,7 @@ from training.condition.imaging import FloatImage
 from training.condition.photos import Box, Photo
 
 DEFECTS = ("worn", "cracked", "bulge")
-CHANNELS = (*DEFECTS, "tyre")
+CHANNELS = (*DEFECTS, "tyre", "sound_tread")
 """The order of the network's output channels."""
 
 POSITIVE, NEGATIVE, UNLABELLED = 1, 0, -1
@@ -76,4 +76,10 @@ def label_cells(photo: Photo, x: FloatImage, y: FloatImage) -> CellLabels:
     if photo.view != "other":
         tyre_boxes = list(photo.boxes) or [Box("tyre", 0.2, 0.2, 0.8, 0.8)]
         tyre_labels[:] = np.where(find_cells_in_boxes(tyre_boxes, x, y), POSITIVE, UNLABELLED)
-    return np.concatenate([label_defect_cells(photo, x, y), tyre_labels[np.newaxis]])
+    defect_labels = label_defect_cells(photo, x, y)
+    if photo.view == "tread" and photo.label == "sound":
+        tread_labels = tyre_labels
+    else:
+        is_worn = defect_labels[DEFECTS.index("worn")] == POSITIVE
+        tread_labels = np.where(is_worn | (tyre_labels == NEGATIVE), NEGATIVE, UNLABELLED)
+    return np.array([*defect_labels, tyre_labels, tread_labels], np.int8)

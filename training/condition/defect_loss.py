@@ -5,13 +5,12 @@ from torch.nn import functional
 
 from training.condition.defect_labels import NEGATIVE, POSITIVE
 
-DENSE_LOSS_WEIGHT = 0.3
 POSITIVE_TARGET = 0.97
 NEGATIVE_TARGET = 0.005
 
 
 def compute_bag_loss(logits: Tensor, is_member: Tensor, target: float) -> Tensor:
-    """Scores each bag (the member cells of one crop and defect) mostly by its strongest cells.
+    """Scores each bag (the member cells of one crop and defect) by its strongest cells and by all.
 
     A box says that a defect is somewhere inside it, not that every cell shows it.
     """
@@ -22,7 +21,7 @@ def compute_bag_loss(logits: Tensor, is_member: Tensor, target: float) -> Tensor
 
     cell_losses = functional.softplus(logits) - target * logits
     dense_losses = (cell_losses * is_member).sum(dim=2) / cell_counts.clamp(min=1)
-    return ((bag_losses + DENSE_LOSS_WEIGHT * dense_losses) * (cell_counts > 0)).sum(dim=1).mean()
+    return ((bag_losses + dense_losses) * (cell_counts > 0)).sum(dim=1).mean()
 
 
 def compute_defect_loss(logits: Tensor, labels: Tensor) -> Tensor:

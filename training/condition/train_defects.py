@@ -1,112 +1,69 @@
-"""Fine-tunes the defect network and saves its weights."""
+"""Trains one head of the defect network on cached features."""
 
 import argparse
+from collections.abc import Iterator, Sequence
 from pathlib import Path
+from statistics import fmean
 
-import cv2
+import numpy as np
 import torch
-from torch import nn
-from torch.utils.data import DataLoader
+from torch import Tensor, nn
 
-from training.condition.defect_dataset import DefectDataset
-from training.condition.defect_labels import CellLabels
+from training.common.schedule import compute_rate_factor
+from training.condition.crop_configs import CROP_CONFIGS
 from training.condition.defect_loss import compute_defect_loss
-from training.condition.defect_network import DefectNetwork
-from training.condition.photos import FOLD_COUNT, Pixels, read_training_photos
+from training.condition.defect_network import DefectHead
+from training.condition.feature_cache import FeatureBatch, generate_batches
+from training.condition.photos import FOLD_COUNT
 
-BATCH_SIZE = 12
-HEAD_LEARNING_RATE = 1.2e-3
-LOG_INTERVAL_STEPS = 50
-
-SOURCE_WEIGHTS: dict[str, float] = {
-    "siegel": 26,
-    "pathmanaban": 17,
-    "roboflow-bulge": 14,
-    "roboflow-worn": 8,
-    "treadscan": 4,
-    "clothing": 2.5,
-    "grocery": 1,
-    "evans-textures": 2,
-    "synthetic-bulge": 2,
-    "synthetic-crack": 3,
-    "synthetic-tread": 3,
-    "synthetic-negative": 4,
-    "rendered-tread": 11,
-    "rendered-sidewall": 5,
-    "rendered-wheel": 3,
-    "rendered-other": 1.5,
-}
-"""Relative share of the training crops by source."""
+LEARNING_RATE = 4e-3
+LOG_INTERVAL_STEPS = 200
 
 
-def create_optimiser(network: DefectNetwork, learning_rate: float) -> torch.optim.AdamW:
-    backbone = nn.ModuleList([network.middle_stages, network.late_stage])
-    head = nn.ModuleList([network.middle_projection, network.late_projection, network.head])
-    parameter_groups = [
-        {"params": backbone.parameters(), "lr": learning_rate},
-        {"params": head.parameters(), "lr": HEAD_LEARNING_RATE},
-    ]
-    return torch.optim.AdamW(parameter_groups, betas=(0.9, 0.99), fused=True)
+def compute_loss(head: DefectHead, batches: Sequence[FeatureBatch]) -> Tensor:
+    total_loss = torch.zeros(())
+    for middle_features, late_features, labels in batches:
+        logits = head(middle_features, late_features)
+        total_loss += compute_defect_loss(logits, labels) * len(labels)
+    return total_loss / sum(len(batch.labels) for batch in batches)
 
 
-def train_network(
-    network: DefectNetwork, loader: DataLoader[tuple[Pixels, CellLabels]], learning_rate: float
+def train_head(
+    head: DefectHead, streams: Sequence[Iterator[FeatureBatch]], step_count: int
 ) -> None:
-    device = "cuda" if torch.cuda.is_available() else "cpu"
-    network.to(device).train().early_stages.eval()
-    optimiser = create_optimiser(network, learning_rate)
-    schedule = torch.optim.lr_scheduler.OneCycleLR(
-        optimiser,
-        max_lr=[group["lr"] for group in optimiser.param_groups],
-        total_steps=len(loader),
-        pct_start=0.02,
-        anneal_strategy="linear",
-    )
-    mean_loss = 0.0
-    for step, (crops, labels) in enumerate(loader, start=1):
-        loss = compute_defect_loss(network(crops.to(device)), labels.to(device))
+    optimiser = torch.optim.AdamW(head.parameters(), betas=(0.9, 0.99), weight_decay=0.1)
+    losses: list[float] = []
+    for step in range(1, step_count + 1):
+        loss = compute_loss(head, [next(stream) for stream in streams])
         optimiser.zero_grad()
         torch.autograd.backward(loss)
-        nn.utils.clip_grad_norm_(network.parameters(), 2)
+        nn.utils.clip_grad_norm_(head.parameters(), 2)
+        rate_factor = compute_rate_factor(step, 1 - step / step_count)
+        optimiser.param_groups[0]["lr"] = LEARNING_RATE * rate_factor
         optimiser.step()
-        schedule.step()
-        mean_loss += loss.item() / LOG_INTERVAL_STEPS
+        losses.append(loss.item())
         if step % LOG_INTERVAL_STEPS == 0:
-            print(f"step {step}: loss {mean_loss:.3f}")
-            mean_loss = 0
+            print(f"step={step} loss={fmean(losses[-LOG_INTERVAL_STEPS:]):.3f}", flush=True)
 
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("photo_directories", type=Path, nargs="+")
-    parser.add_argument("--output", type=Path, default=Path("training/work/defects.pt"))
-    parser.add_argument("--steps", type=int, default=1300)
-    parser.add_argument("--initial-weights", type=Path, nargs="+", help="averaged if several")
-    parser.add_argument("--learning-rate", type=float, default=5e-5)
-    parser.add_argument("--held-out-fold", type=int, choices=range(FOLD_COUNT))
-    parser.add_argument("--workers", type=int, default=0)
-    parser.add_argument("--seed", type=int, default=0)
+    parser.add_argument("cache_directory", type=Path)
+    parser.add_argument("output_path", type=Path)
+    parser.add_argument("--held-out-fold", type=int, choices=range(FOLD_COUNT), required=True)
+    parser.add_argument("--steps", type=int, default=4000)
     arguments = parser.parse_args()
 
-    cv2.setNumThreads(0)
     torch.set_flush_denormal(True)
-    # Every run starts from the same head, so that the runs' weights can be averaged.
-    torch.manual_seed(0)
-    network = DefectNetwork()
-    if arguments.initial_weights:
-        network.load_mean_weights(arguments.initial_weights)
-    photos = [
-        photo
-        for directory in arguments.photo_directories
-        for photo in read_training_photos(directory)
-        if photo.fold_index != arguments.held_out_fold
+    torch.manual_seed(arguments.held_out_fold)
+    rng = np.random.default_rng(arguments.held_out_fold)
+    streams = [
+        generate_batches(arguments.cache_directory, config, arguments.held_out_fold, rng)
+        for config in CROP_CONFIGS
     ]
-    crop_count = arguments.steps * BATCH_SIZE
-    dataset = DefectDataset(photos, SOURCE_WEIGHTS, crop_count, arguments.seed)
-    loader = DataLoader(dataset, BATCH_SIZE, num_workers=arguments.workers)
-    train_network(network, loader, arguments.learning_rate)
-    arguments.output.parent.mkdir(parents=True, exist_ok=True)
-    torch.save(network.cpu().state_dict(), arguments.output)
+    head = DefectHead().train()
+    train_head(head, streams, arguments.steps)
+    torch.save(head.state_dict(), arguments.output_path)
 
 
 if __name__ == "__main__":
