@@ -77,13 +77,14 @@ def sample_strip_camera(images: Tensor) -> Camera:
 def sample_close_up_camera(images: Tensor) -> Camera:
     scale = sample_log_uniform(images, 0.4, 0.7)
     is_rotated = sample_bernoulli(images, 0.55)
+    is_oblique = sample_bernoulli(images, 0.25)
     return Camera(
         photo_height=224,
         photo_width=288,
         centre_x=sample_uniform(images, 0.2, 0.78) * CANVAS_WIDTH_PX,
-        radius=sample_log_uniform(images, 500, 16000) * (2 * sample_bernoulli(images, 0.92) - 1),
-        shear=sample_normal(images, 0.1),
-        scale_x=scale * sample_log_uniform(images, 0.75, 1.2),
+        radius=sample_log_uniform(images, 380, 16000) * (2 * sample_bernoulli(images, 0.92) - 1),
+        shear=sample_normal(images, 0.1) + is_oblique * sample_normal(images, 0.35),
+        scale_x=scale * sample_log_uniform(images, 0.75, 1.2) * (1 - 0.2 * is_oblique),
         scale_y=scale,
         rotation=sample_normal(images, 0.1)
         + is_rotated * sample_uniform(images, -math.pi, math.pi),

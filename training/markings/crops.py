@@ -6,7 +6,7 @@ from torch.nn import functional
 
 from training.markings.camera import Camera, sample_pixels
 from training.markings.config import CAP_HEIGHT_PX, CROP_HEIGHT_PX, CROP_WIDTH_PX
-from training.markings.tensor_sampling import sample_normal, sample_uniform
+from training.markings.tensor_sampling import sample_bernoulli, sample_normal, sample_uniform
 
 SUPERSAMPLING = 2
 
@@ -22,7 +22,8 @@ def extract_crops(photos: Tensor, camera: Camera, windows: Tensor) -> Tensor:
     wave = torch.sin(sample_uniform(width, 2, 9) * along + sample_uniform(width, 0, 6.3))
     drift = sample_normal(width, 0.06) + sample_normal(width, 0.09) * wave
     canvas_y = centre_y + cap_height * (across * zoom * CROP_HEIGHT_PX / CAP_HEIGHT_PX + drift)
-    canvas_x = centre_x + width * (along + sample_normal(width, 0.017) * across)
+    shear = sample_normal(width, 0.017) + sample_bernoulli(width, 0.2) * sample_normal(width, 0.05)
+    canvas_x = centre_x + width * (along + shear * across)
 
     stacked_shape = (len(photos), 1, -1, column_count)
     x, y = camera.project_points(canvas_x.view(stacked_shape), canvas_y.view(stacked_shape))

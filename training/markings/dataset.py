@@ -15,7 +15,7 @@ from training.markings.layout import Character, TextLine, generate_sidewall
 from training.markings.sampling import sample_boolean
 
 MAX_LINE_COUNT = 32
-CROPS_PER_CANVAS = 4
+CROPS_PER_CANVAS = 6
 MAX_LABEL_LENGTH = 40
 MIN_LEGIBLE_CAP_HEIGHT_PX = 16
 MARKING_KINDS = ("brand", "size", "tin")
@@ -62,7 +62,7 @@ def sample_window(
     centre_x = (target.left + right) / 2 + random.uniform(-slack, slack)
     labels, positions = [0] * MAX_LABEL_LENGTH, [0.0] * MAX_LABEL_LENGTH
     # Upside-down text has an empty label, so that it is never misread as digits.
-    if sample_boolean(0.02):
+    if sample_boolean(0.04):
         return [centre_x, target.centre_y, -width, -target.cap_height], labels, positions
     characters = list_characters(lines, target, centre_x - width / 2, centre_x + width / 2)
     for index, character in enumerate(characters):

@@ -9,6 +9,7 @@ import torch
 from torch import nn
 from torch.utils.data import DataLoader
 
+from training.common.checkpoints import average_checkpoints
 from training.common.onnx_export import export_quantised_model
 from training.markings.batches import BatchRenderer
 from training.markings.config import CROP_HEIGHT_PX, CROP_WIDTH_PX
@@ -52,12 +53,12 @@ def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("network", choices=["detector", "recogniser"])
     parser.add_argument("data_directory", type=Path)
-    parser.add_argument("checkpoint_path", type=Path)
+    parser.add_argument("checkpoint_paths", type=Path, nargs="+", help="averaged")
     parser.add_argument("output_directory", type=Path)
     arguments = parser.parse_args()
 
     network = build_network(arguments.network, arguments.data_directory)
-    network.load_state_dict(torch.load(arguments.checkpoint_path, map_location="cpu"))
+    network.load_state_dict(average_checkpoints(arguments.checkpoint_paths))
     output_path = arguments.output_directory / f"text-{arguments.network}.onnx"
     if arguments.network == "detector":
         export_detector(network, arguments.data_directory, output_path)

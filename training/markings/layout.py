@@ -138,11 +138,13 @@ def generate_sidewall(font_paths: list[Path]) -> tuple[Relief, list[TextLine]]:
         row_height = min(
             round(cap_height * random.uniform(1.25, 1.7) + random.uniform(0, 24)), free_height
         )
-        if sample_boolean(0.4 if cap_height > 36 else 0.08):
+        if sample_boolean(0.4 if cap_height > 36 else 0.12):
             ornaments.add_hatched_panel(relief, top, row_height)
         if lines and sample_boolean(0.1):
             ornaments.add_repeated_motif(relief, top, row_height)
-        elif not lines or sample_boolean(0.88):
+        elif lines and sample_boolean(0.08):
+            ornaments.add_knurled_band(relief, top, round(cap_height))
+        elif not lines or sample_boolean(0.92):
             lines += add_text_row(relief, font_paths, top + row_height // 2, cap_height)
         if sample_boolean(0.08):
             ornaments.add_rib(relief, top + random.randrange(row_height))

@@ -32,6 +32,15 @@ def compute_cast_shadow(height: Tensor, light_x: Tensor, light_y: Tensor) -> Ten
     return (occluder - height - 0.4).clamp(0, 1)
 
 
+def apply_parallax(surface: Tensor, height: Tensor) -> Tensor:
+    """Shifts raised points as an oblique view does, which widens one wall of each stroke."""
+    obliquity = sample_bernoulli(height, 0.4) * 0.25
+    x, y = build_pixel_coordinates(height)
+    x = x + obliquity * sample_normal(height, 1) * height
+    y = y + obliquity * sample_normal(height, 1) * height
+    return sample_pixels(surface, x / height.shape[3], y / height.shape[2])
+
+
 def shade_relief(relief: Tensor) -> Tensor:
     height = (relief[:, :1].float() - ZERO_LEVEL) / HEIGHT_LEVELS_PER_PX
     padded = functional.pad(height / 2, (1, 1, 1, 1), mode="replicate")
@@ -55,10 +64,13 @@ def shade_relief(relief: Tensor) -> Tensor:
     shading = diffuse_angle.cos() * incidence + 1.4 * diffuse_angle.sin() * steepness
     shading += sample_bernoulli(height, 0.4) * sample_uniform(height, 0, 4) * highlight
     shading += sample_bernoulli(height, 0.5) * sample_normal(height, 0.35) * cavity
+    # A long light source, such as the horizon, affects opposite walls of a stroke alike.
+    shading += sample_bernoulli(height, 0.25) * sample_normal(height, 0.7) * incidence.abs()
     shadow = compute_cast_shadow(height, light_x, light_y)
     shading -= sample_bernoulli(height, 0.25) * sample_uniform(height, 0.1, 0.9) * shadow
     shading *= (0.35 * sample_noise_field(height, 50, 130)).exp()
-    return shading + 1.5 * (reflectance - ZERO_LEVEL) / REFLECTANCE_LEVELS_PER_UNIT
+    shading += 1.5 * (reflectance - ZERO_LEVEL) / REFLECTANCE_LEVELS_PER_UNIT
+    return apply_parallax(shading, height)
 
 
 def sample_texture(images: Tensor, textures: Tensor, max_zoom: float) -> Tensor:
@@ -75,7 +87,7 @@ def sample_texture(images: Tensor, textures: Tensor, max_zoom: float) -> Tensor:
 
 
 def weather_surface(shading: Tensor, rubber_textures: Tensor) -> Tensor:
-    """Adds photographed rubber grain, streaks, mud, specks and shadow edges."""
+    """Adds photographed rubber grain, streaks, mud, specks, cracks and shadow edges."""
     grain = sample_noise_field(shading, 1.4, 1.4)
     mottling = sample_noise_field(shading, random.uniform(2.5, 5), random.uniform(2.5, 7))
     patches = sample_noise_field(shading, random.uniform(8, 24), random.uniform(12, 60))
@@ -88,6 +100,8 @@ def weather_surface(shading: Tensor, rubber_textures: Tensor) -> Tensor:
     surface = shading * (1 - 0.6 * mud) + mud * (sample_normal(shading, 0.3) + 0.25 + 0.15 * grain)
     specks = (mottling + grain + 0.4 * zones - sample_uniform(shading, 2, 5)).clamp(0, 0.6)
     surface += specks * sample_uniform(shading, -1, 2.5)
+    cracks = (1 - 9 * (patches + 0.25 * mottling).abs()).clamp(min=0) * (zones + 0.5).clamp(0, 1)
+    surface -= sample_bernoulli(shading, 0.1) * sample_uniform(shading, 0.2, 0.9) * cracks
     surface += sample_log_uniform(shading, 0.008, 0.14) * grain * (1 + 0.6 * zones)
     surface += sample_log_uniform(shading, 0.004, 0.07) * mottling
     surface += sample_log_uniform(shading, 0.01, 0.2) * patches

@@ -1,6 +1,7 @@
 """Sidewall features that are not text: panels, ribs, plates, vents, cracks and shoulder blocks."""
 
 import random
+from dataclasses import replace
 
 import cv2
 import numpy as np
@@ -72,6 +73,15 @@ def add_repeated_motif(relief: Relief, top: int, height: int) -> None:
     motif = np.pad(motif, ((0, 0), (0, random.randint(0, height))))
     coverage = np.tile(motif, (1, CANVAS_WIDTH_PX // motif.shape[1] + 1)).astype(np.uint8)
     relief.mould_shape(coverage, 0, top, sample_letter_moulding(height))
+
+
+def add_knurled_band(relief: Relief, top: int, height: int) -> None:
+    """Adds a band of coarse ribs as tall as lettering, as a hard negative for detection."""
+    hatching = replace(sample_hatching(height / 1.5), amplitude_px=sample_log_uniform(0.3, 2))
+    coverage = np.full((height, random.randint(4 * height, 2 * CANVAS_WIDTH_PX)), 255, np.uint8)
+    moulding = Moulding(random.gauss(0, 1), 0.8, random.gauss(-0.08, 0.12), hatching=hatching)
+    left = random.randint(-300, CANVAS_WIDTH_PX // 2)
+    relief.mould_shape(np.pad(coverage, PADDING_PX), left, top - PADDING_PX, moulding)
 
 
 def add_blemishes(relief: Relief) -> None:

@@ -1,4 +1,4 @@
-"""Collects the fonts and the photo textures that the renderer needs into one directory."""
+"""Collects the fonts, textures and photographed lines for training into one directory."""
 
 import argparse
 import csv
@@ -8,10 +8,13 @@ from pathlib import Path
 
 from PIL import Image, ImageOps
 
+from training.markings.photographed_lines import build_line_atlas
+
 TEXTURE_SIZE_PX = 192
 TEXTURE_COUNT = 320
 FONT_PATTERNS = [
     "*-latin-[34579]00-normal.woff",
+    "*-latin-[47]00-italic.woff",
     "routed-gothic*.ttf",
     "OSP-DIN.ttf",
     "OCRB.otf",
@@ -65,6 +68,7 @@ def main() -> None:
         photo_paths = list_training_photos(arguments.photo_directory, views)
         atlas = build_texture_atlas(photo_paths, crop_fraction)
         atlas.save(arguments.data_directory / f"{name}.jpg", quality=88)
+    build_line_atlas(arguments.photo_directory).save(arguments.data_directory / "lines.png")
 
 
 if __name__ == "__main__":

@@ -68,11 +68,14 @@ def sample_letter_moulding(cap_height_px: float) -> Moulding:
     bevel_px = sample_log_uniform(0.55, 0.4 + cap_height_px / 28)
     height_px = bevel_px * sample_log_uniform(1.5, 3.4) * (1 if sample_boolean(0.8) else -1)
     reflectance = random.gauss(0, 0.1) * sample_boolean(0.5)
-    weights = [82, 7, 3, 8] if cap_height_px < 30 else [40, 26, 24, 10]
-    style = random.choices(["solid", "outline", "hatched", "contrast"], weights)[0]
+    weights = [62, 20, 7, 3, 8] if cap_height_px < 30 else [34, 9, 25, 22, 10]
+    style = random.choices(["solid", "rounded", "outline", "hatched", "contrast"], weights)[0]
     if style == "contrast":
         contrast = random.choice([-1, -1, 1]) * sample_log_uniform(0.15, 1.5)
         return Moulding(height_px * random.random(), bevel_px, contrast)
+    if style == "rounded":
+        radius_px = min(2.4, cap_height_px / random.uniform(14, 26))
+        return Moulding(radius_px * random.uniform(2, 4), radius_px, reflectance)
     if style == "solid" or cap_height_px < 22:
         return Moulding(height_px, bevel_px, reflectance)
 

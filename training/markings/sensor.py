@@ -1,6 +1,7 @@
 """Turns a shaded surface into an 8-bit photo: surroundings, exposure, blur, noise and JPEG."""
 
 import math
+import random
 
 import torch
 from torch import Tensor
@@ -38,21 +39,43 @@ def apply_jpeg_quantisation(photos: Tensor) -> Tensor:
     return functional.pixel_shuffle(blocks.permute(0, 3, 1, 2), JPEG_BLOCK_PX)
 
 
-def capture_photos(surface: Tensor, camera: Camera, scene_textures: Tensor) -> Tensor:
+def compress_at_lower_resolution(photos: Tensor, resolution_factor: float) -> Tensor:
+    """Models a small JPEG that the reader enlarges."""
+    size = photos.shape[2:]
+    reduced_size = [
+        JPEG_BLOCK_PX * round(side * resolution_factor / JPEG_BLOCK_PX) for side in size
+    ]
+    reduced = functional.interpolate(photos, reduced_size, mode="bicubic", antialias=True)
+    return functional.interpolate(apply_jpeg_quantisation(reduced), size, mode="bicubic")
+
+
+def capture_photos(
+    surface: Tensor, camera: Camera, scene_textures: Tensor, min_resolution_factor: float
+) -> Tensor:
     canvas_x, canvas_y = camera.unproject_grid(1)
     x_fraction, y_fraction = canvas_x / CANVAS_WIDTH_PX, canvas_y / CANVAS_HEIGHT_PX
-    contrast = sample_log_uniform(surface, 0.24, 1.4)
+    contrast = sample_log_uniform(surface, 0.22, 1.5)
     rubber = contrast * sample_pixels(surface, x_fraction, y_fraction)
     is_outside = torch.maximum((x_fraction - 0.5).abs(), (y_fraction - 0.5).abs()) > 0.5
     surroundings = sample_texture(rubber, scene_textures, 3) * sample_uniform(rubber, 0.1, 0.8)
     surroundings += sample_uniform(rubber, -0.7, 0.6)
     log_luminance = torch.lerp(rubber, surroundings, is_outside * sample_bernoulli(rubber, 0.85))
 
-    photos = (apply_lens_blur(log_luminance.clamp(max=2).exp() - 1) + 1) * sample_uniform(
-        rubber, 40, 125
-    )
+    exposed = log_luminance.clamp(max=2).exp() * sample_uniform(rubber, 35, 125)
+    return degrade_photos(exposed, min_resolution_factor)
+
+
+def degrade_photos(photos: Tensor, min_resolution_factor: float) -> Tensor:
+    """Adds blur, haze, noise, sharpening and JPEG artefacts."""
+    mean = photos.mean((2, 3), keepdim=True)
+    photos = apply_lens_blur(photos - mean) + mean
     photos += sample_bernoulli(photos, 0.3) * sample_uniform(photos, 0, 70)
     photos += sample_log_uniform(photos, 0.3, 2) * torch.randn_like(photos)
     detail = photos - functional.avg_pool2d(photos, 3, 1, 1, count_include_pad=False)
     photos += sample_bernoulli(photos, 0.6) * sample_uniform(photos, 0, 2) * detail
-    return apply_jpeg_quantisation(photos.clamp(0, 255)).round().clamp(0, 255)
+    photos = photos.clamp(0, 255)
+    enlarged = compress_at_lower_resolution(photos, random.uniform(min_resolution_factor, 1))
+    compressed = torch.lerp(
+        apply_jpeg_quantisation(photos), enlarged, sample_bernoulli(photos, 0.35)
+    )
+    return compressed.round().clamp(0, 255)

@@ -32,7 +32,7 @@ PHRASES = (
 def sample_service_description() -> str:
     load_index = random.randint(70, 112) if sample_boolean(0.85) else random.randint(60, 170)
     speed_symbol = random.choice("HHHVVVTTWWYYSQR" if sample_boolean(0.8) else "JKLMNPQRSU")
-    if sample_boolean(0.1):
+    if sample_boolean(0.12):
         return f"{load_index}/{load_index - random.randint(1, 6)}{speed_symbol}"
     description = f"{load_index}{' ' * sample_boolean(0.25)}{speed_symbol}"
     return f"({description})" if sample_boolean(0.04) else description
@@ -79,7 +79,8 @@ def sample_tin() -> list[str]:
         groups[-1] += date
     elif sample_boolean(0.85):
         groups.append(date)
-    return ["DOT", *groups]
+    # Photos often show only the end of the code.
+    return ["DOT", *groups] if sample_boolean(0.8) else groups[-2:]
 
 
 def sample_decoy() -> list[str]:

@@ -1,0 +1,98 @@
+"""Real lettering from the train split, for the recogniser.
+
+photographed-lines.csv is model-labelled. A row's `centre_line` is the x and y of its start, middle
+and end in photo pixels. An empty `text` marks a pattern that only resembles lettering.
+"""
+
+import csv
+from pathlib import Path
+
+import cv2
+import numpy as np
+import torch
+from PIL import Image
+from torch import Tensor
+from torch.nn import functional
+
+from training.markings.camera import sample_pixels
+from training.markings.config import (
+    ALPHABET,
+    CAP_HEIGHT_PX,
+    CROP_HEIGHT_PX,
+    CROP_WIDTH_PX,
+    ByteImage,
+)
+from training.markings.dataset import MAX_LABEL_LENGTH
+from training.markings.sensor import degrade_photos
+from training.markings.tensor_sampling import (
+    sample_bernoulli,
+    sample_log_uniform,
+    sample_normal,
+    sample_uniform,
+)
+
+LABELS_PATH = Path(__file__).parent / "photographed-lines.csv"
+STRIP_HEIGHT_PX = 64
+STRIP_WIDTH_PX = 352
+STRIP_CAP_HEIGHT_PX = 28
+SUPERSAMPLING = 4
+
+
+def read_line_rows() -> list[dict[str, str]]:
+    with LABELS_PATH.open(newline="") as file:
+        return list(csv.DictReader(file))
+
+
+def straighten_line(photo_directory: Path, row: dict[str, str]) -> ByteImage:
+    """Resamples the line to a strip of fixed size, whatever its length."""
+    width, height = SUPERSAMPLING * STRIP_WIDTH_PX, SUPERSAMPLING * STRIP_HEIGHT_PX
+    control_points = np.array(row["centre_line"].split(), float).reshape(3, 2)
+    coefficients = np.polyfit([0, 0.5, 1], control_points, 2)
+    x, y = (np.vander(np.linspace(0, 1, width), 3) @ coefficients).T
+    angle = np.arctan2(np.gradient(y), np.gradient(x))
+    extent_px = float(row["cap_height_px"]) * STRIP_HEIGHT_PX / STRIP_CAP_HEIGHT_PX
+    offset = np.linspace(-0.5, 0.5, height)[:, None] * extent_px
+    source_x = (x - offset * np.sin(angle)).astype(np.float32)
+    source_y = (y + offset * np.cos(angle)).astype(np.float32)
+    photo = np.array(Image.open(photo_directory / row["file"]).convert("L"))
+    strip = cv2.remap(photo, source_x, source_y, cv2.INTER_LINEAR, borderMode=cv2.BORDER_REPLICATE)
+    return np.array(Image.fromarray(strip).reduce(SUPERSAMPLING))
+
+
+def build_line_atlas(photo_directory: Path) -> Image.Image:
+    strips = [straighten_line(photo_directory, row) for row in read_line_rows()]
+    return Image.fromarray(np.vstack(strips))
+
+
+def encode_label(text: str) -> list[int]:
+    return [ALPHABET.index(symbol) + 1 for symbol in text] + [0] * (MAX_LABEL_LENGTH - len(text))
+
+
+class PhotographedLines:
+    def __init__(self, atlas_path: Path, device: torch.device) -> None:
+        rows = read_line_rows()
+        atlas = torch.from_numpy(np.array(Image.open(atlas_path))).to(device)
+        self.strips = atlas.view(len(rows), 1, STRIP_HEIGHT_PX, STRIP_WIDTH_PX).float()
+        self.widths_px = torch.tensor([float(row["crop_width_px"]) for row in rows], device=device)
+        self.labels = torch.tensor([encode_label(row["text"]) for row in rows], device=device)
+
+    def sample_crops(self, crop_count: int) -> tuple[Tensor, Tensor]:
+        """Returns randomly warped, faded and degraded crops, and their labels."""
+        device = self.strips.device
+        indices = torch.randint(len(self.strips), (crop_count,), device=device)
+        strips = self.strips[indices]
+        width_px = self.widths_px[indices].view(-1, 1, 1, 1) * sample_log_uniform(strips, 0.8, 1.35)
+        width_px = width_px.clamp(max=CROP_WIDTH_PX)
+        left_px = (CROP_WIDTH_PX - width_px) * sample_uniform(strips, 0, 1)
+        x = torch.arange(0.25, CROP_WIDTH_PX, 0.5, device=device)
+        y = torch.arange(0.25, CROP_HEIGHT_PX, 0.5, device=device)[:, None] - CROP_HEIGHT_PX / 2
+        along = (x - left_px + sample_normal(strips, 0.15) * y) / width_px
+        drift_px = sample_normal(strips, 1) + sample_normal(strips, 2) * (along - 0.5).clamp(-1, 1)
+        zoom = sample_normal(strips, 0.1).exp() * STRIP_CAP_HEIGHT_PX / CAP_HEIGHT_PX
+        across = 0.5 + (y + drift_px) * zoom / STRIP_HEIGHT_PX
+        crops = functional.avg_pool2d(sample_pixels(strips, along, across), 2)
+
+        polarity = 1 - 2 * sample_bernoulli(crops, 0.15)
+        detail = (crops - crops.mean((2, 3), keepdim=True)) * sample_log_uniform(crops, 0.3, 1.2)
+        faded = sample_uniform(crops, 60, 150) + polarity * detail
+        return degrade_photos(faded, 0.5), self.labels[indices]
