@@ -6,6 +6,7 @@ import { decodeBestPath, type FrameCosts } from './ctc-frames';
 import { type LexiconMatch, MAX_MATCH_COST, searchLexicon } from './lexicon-search';
 import {
   BRAND_LEXICON,
+  BRAND_OR_MODEL_LEXICON,
   DOT_LEXICON,
   FOUR_DIGIT_LEXICON,
   LOAD_SPEED_LEXICON,
@@ -106,13 +107,15 @@ function findDateMatches(frames: FrameCosts[]): LexiconMatch[] {
 }
 
 /** Scores every value that the marking grammar allows against the recogniser's output. */
-export function findFieldMatches(frames: FrameCosts[]): FieldMatches {
+export function findFieldMatches(frames: FrameCosts[], isWholeSidewall: boolean): FieldMatches {
   // Most lines are other text, which has too few digits to be worth searching.
   const digitCount = decodeBestPath(frames).replace(/\D/g, '').length;
   const sizes = digitCount >= 4 ? searchLexicon(frames, SIZE_LEXICON, PARTIAL_CODE_COST) : [];
   const size = sizes.find((match) => match.cost <= MAX_ANCHOR_COST);
+  // A whole sidewall always shows its brand, so a model name can identify an illegible logo.
+  const brandLexicon = isWholeSidewall ? BRAND_OR_MODEL_LEXICON : BRAND_LEXICON;
   return {
-    brand: searchLexicon(frames, BRAND_LEXICON, PARTIAL_CODE_COST),
+    brand: searchLexicon(frames, brandLexicon, PARTIAL_CODE_COST),
     sizeCode: sizes,
     loadSpeed: digitCount >= 2 ? findLoadSpeedMatches(frames, size) : [],
     dotWeekYear: digitCount >= 4 ? findDateMatches(frames) : [],

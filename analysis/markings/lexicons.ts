@@ -20,7 +20,12 @@ const AMBIGUOUS_BRANDS = [
   'Infinity',
   'Radar',
 ];
+const COMMON_BRANDS = Object.keys(modelNamesByBrand);
+const NEUTRAL_SPELLING_LENGTH = 7;
+const COST_PER_MISSING_LETTER = 1.4;
+const MIN_SPELLING_COST = -3;
 const SHORT_BRAND_COST = 5.5;
+const RARE_BRAND_COST = 2;
 const FRAGMENT_COST = 1;
 
 function listRange(first: number, last: number, step = 1): number[] {
@@ -33,18 +38,24 @@ function createEntry(value: string, priorCost = 0): LexiconEntry {
 
 /** A short spelling matches other text by chance more easily, so it has a higher prior cost. */
 function computeSpellingCost(spelling: string): number {
-  return Math.max(0, Math.min(1.5 * (8 - spelling.length), SHORT_BRAND_COST));
+  const cost = COST_PER_MISSING_LETTER * (NEUTRAL_SPELLING_LENGTH - spelling.length);
+  return Math.max(MIN_SPELLING_COST, Math.min(cost, SHORT_BRAND_COST));
 }
 
 function listNameEntries(name: string, brand: string): LexiconEntry[] {
   const spelling = toBrandKey(name);
   if (AMBIGUOUS_BRANDS.includes(name))
     return [{ spelling, value: brand, priorCost: SHORT_BRAND_COST }];
+  if (!COMMON_BRANDS.includes(brand)) {
+    const priorCost = Math.min(computeSpellingCost(spelling) + RARE_BRAND_COST, SHORT_BRAND_COST);
+    return [{ spelling, value: brand, priorCost }];
+  }
 
   // Logos stylise their initial, and photos cut off the ends of long names.
   const fragments = [
     ...(spelling.length >= 7 ? [spelling.slice(1)] : []),
-    ...(spelling.length >= 11 ? [spelling.slice(2), spelling.slice(0, -2)] : []),
+    ...(spelling.length >= 8 ? [spelling.slice(0, -1)] : []),
+    ...(spelling.length >= 11 ? [spelling.slice(2), spelling.slice(3), spelling.slice(0, -2)] : []),
   ];
   return [
     { spelling, value: brand, priorCost: computeSpellingCost(spelling) },
@@ -57,12 +68,13 @@ function listNameEntries(name: string, brand: string): LexiconEntry[] {
 }
 
 function listBrandEntries(): LexiconEntry[] {
-  return [
-    ...BRAND_NAMES.flatMap((brand) => listNameEntries(brand, brand)),
-    ...Object.entries(modelNamesByBrand).flatMap(([brand, modelNames]) =>
-      modelNames.flatMap((modelName) => listNameEntries(modelName, brand)),
-    ),
-  ];
+  return BRAND_NAMES.flatMap((brand) => listNameEntries(brand, brand));
+}
+
+function listModelNameEntries(): LexiconEntry[] {
+  return Object.entries(modelNamesByBrand).flatMap(([brand, modelNames]) =>
+    modelNames.flatMap((modelName) => listNameEntries(modelName, brand)),
+  );
 }
 
 function listMetricSizeEntries(widthMm: number, aspectPercent: number, rimInches: number) {
@@ -141,6 +153,10 @@ function listFourDigitEntries(): LexiconEntry[] {
 }
 
 export const BRAND_LEXICON = buildLexicon(listBrandEntries());
+export const BRAND_OR_MODEL_LEXICON = buildLexicon([
+  ...listBrandEntries(),
+  ...listModelNameEntries(),
+]);
 export const SIZE_LEXICON = buildLexicon(listSizeEntries());
 export const LOAD_SPEED_LEXICON = buildLexicon(listLoadSpeedEntries());
 export const FOUR_DIGIT_LEXICON = buildLexicon(listFourDigitEntries());

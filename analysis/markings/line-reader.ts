@@ -17,6 +17,11 @@ export interface LineReading {
   columns: LinePoint[];
 }
 
+interface LineSource {
+  pyramid: ImagePyramid;
+  isWholeSidewall: boolean;
+}
+
 interface OrientedLine {
   points: LinePoint[];
   reading: LineReading;
@@ -73,24 +78,24 @@ export async function createLineReader(options: InferenceOptions) {
   const { detectTextPoints } = await createTextDetector(options);
   const { recogniseCrop } = await createTextRecogniser(options);
 
-  async function readLine(pyramid: ImagePyramid, points: LinePoint[], variant: CropVariant) {
-    const crop = cropLine(pyramid, points, variant);
+  async function readLine(source: LineSource, points: LinePoint[], variant: CropVariant) {
+    const crop = cropLine(source.pyramid, points, variant);
     const frames = await recogniseCrop(crop);
     return {
       confidentFrameCount: countConfidentFrames(frames),
-      matches: findFieldMatches(frames),
+      matches: findFieldMatches(frames, source.isWholeSidewall),
       columns: crop.columns,
     };
   }
 
   /** Reads the line the other way up as well, and keeps the more legible orientation. */
-  async function orientLine(pyramid: ImagePyramid, points: LinePoint[], isUpright: boolean) {
-    const reading = await readLine(pyramid, points, DEFAULT_VARIANT);
-    if (isUpright || getLowestCost(reading, MARKING_FIELDS) <= MAX_UPRIGHT_COST)
+  async function orientLine(source: LineSource, points: LinePoint[]) {
+    const reading = await readLine(source, points, DEFAULT_VARIANT);
+    if (source.isWholeSidewall || getLowestCost(reading, MARKING_FIELDS) <= MAX_UPRIGHT_COST)
       return { points, reading };
 
     const reversedPoints = reversePoints(points);
-    const reversedReading = await readLine(pyramid, reversedPoints, DEFAULT_VARIANT);
+    const reversedReading = await readLine(source, reversedPoints, DEFAULT_VARIANT);
     return reversedReading.confidentFrameCount > reading.confidentFrameCount
       ? { points: reversedPoints, reading: reversedReading }
       : { points, reading };
@@ -98,22 +103,23 @@ export async function createLineReader(options: InferenceOptions) {
 
   /** Returns the most legible readings of each line of `surface` that may hold one of `fields`. */
   async function readLines(
-    { image, isUpright }: TextSurface,
+    { image, isWholeSidewall }: TextSurface,
     fields: MarkingField[],
   ): Promise<LineReading[][]> {
     const pyramid = await buildImagePyramid(image);
     const lines = traceTextLines(await detectTextPoints(pyramid))
       .sort((first, second) => computePriority(second) - computePriority(first))
-      .slice(0, isUpright ? MAX_STRIP_LINE_COUNT : MAX_CLOSE_UP_LINE_COUNT);
+      .slice(0, isWholeSidewall ? MAX_STRIP_LINE_COUNT : MAX_CLOSE_UP_LINE_COUNT);
 
+    const source = { pyramid, isWholeSidewall };
     const orientedLines: OrientedLine[] = [];
-    for (const line of lines) orientedLines.push(await orientLine(pyramid, line.points, isUpright));
+    for (const line of lines) orientedLines.push(await orientLine(source, line.points));
 
     const readingsByLine: LineReading[][] = [];
     for (const { points, reading } of selectLinesToReread(orientedLines, fields)) {
       const readings = [reading];
       for (const variant of REREAD_VARIANTS) {
-        readings.push(await readLine(pyramid, points, variant));
+        readings.push(await readLine(source, points, variant));
       }
       readings.sort((first, second) => second.confidentFrameCount - first.confidentFrameCount);
       readingsByLine.push(readings.slice(0, KEPT_READING_COUNT));

@@ -5,8 +5,8 @@ import { sampleLuma } from './image-pyramid';
 /** A resampled view of a photo, in which text is detected and recognised. */
 export interface TextSurface {
   image: GreyImage;
-  /** Whether all text runs from left to right. */
-  isUpright: boolean;
+  /** True for an unwrapped wheel, in which all text runs from left to right. */
+  isWholeSidewall: boolean;
   toPhotoPoint(point: Point): Point;
 }
 
@@ -24,7 +24,7 @@ export async function createCloseUpSurface(photo: GreyImage): Promise<TextSurfac
   const image = await resizeGreyImage(photo, computeWorkingSize(photo, CLOSE_UP_SIDE_PX, 16));
   return {
     image,
-    isUpright: false,
+    isWholeSidewall: false,
     toPhotoPoint: ({ x, y }) => ({
       x: (x * photo.width) / image.width,
       y: (y * photo.height) / image.height,
@@ -66,7 +66,7 @@ export function unwrapSidewall(photo: GreyImage, { rim, tyre }: WheelGeometry): 
   }
   return {
     image: { luma, width, height },
-    isUpright: true,
+    isWholeSidewall: true,
     toPhotoPoint: ({ x, y }) => interpolatePoint(...getColumnEnds(x), y / height),
   };
 }

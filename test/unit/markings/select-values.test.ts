@@ -12,7 +12,10 @@ const REGION = { step: 'sidewall', x: 0.1, y: 0.2, width: 0.3, height: 0.1 };
 
 function interpretLines(...lines) {
   const candidates = lines.map((line) =>
-    combineReadings([{ matches: findFieldMatches(buildFrames(line)), columns: [] }], () => REGION),
+    combineReadings(
+      [{ matches: findFieldMatches(buildFrames(line), true), columns: [] }],
+      () => REGION,
+    ),
   );
   return buildMarkingsResult(selectValues(candidates, NOW));
 }
@@ -33,6 +36,10 @@ describe('recognised size', () => {
 
   it('prefers a less probable symbol that the grammar allows', () => {
     expect(interpretLines('20[65]/5[S5]R16').markings.sizeCode).toBe('205/55R16');
+  });
+
+  it('reads a clear size that is uncommon', () => {
+    expect(interpretLines('155/70R19').markings.sizeCode).toBe('155/70R19');
   });
 
   it('is blank when two sizes are almost equally probable', () => {
@@ -59,6 +66,14 @@ describe('recognised load and speed', () => {
 
   it('keeps a dual load index whose slash is faint', () => {
     expect(interpretLines('225/75R16 118[/ ]116R').markings.loadSpeed).toBe('118/116R');
+  });
+
+  it('resolves an ambiguous digit with the usual load index of its size', () => {
+    expect(interpretLines('205/55R16 9[19]V').markings.loadSpeed).toBe('91V');
+  });
+
+  it('reads a clear load index that is unusual for its size', () => {
+    expect(interpretLines('205/55R16 96V').markings.loadSpeed).toBe('96V');
   });
 
   it('is blank when the size cannot carry that load', () => {
@@ -106,8 +121,14 @@ describe('recognised brand', () => {
     ['BRID[CG]ESTONE', 'Bridgestone'],
     ['CINTURATO P7', 'Pirelli'],
     ['TOYO TIRES', 'Toyo'],
+    ['DGESTONE', 'Bridgestone'],
+    ['DEESTONE', 'Deestone'],
   ])('reads %s', (line, expected) => {
     expect(interpretLines(line).markings.brand).toBe(expected);
+  });
+
+  it('is not inferred from a model name in a close-up', () => {
+    expect(findFieldMatches(buildFrames('CINTURATO P7'), false).brand).toEqual([]);
   });
 
   it.each(['TOYOTA', 'RADIAL', '82T RADIAL', 'STONE', 'GOOD'])('is not found in %s', (line) => {
