@@ -23,7 +23,7 @@ function defineProject(platform) {
 export default {
   projects: [defineProject('ios'), defineProject('android')],
   // The first test of a file pays for transforming React Native's lazily required modules.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   // The default is a single worker on two cores.
   maxWorkers: 2,
   verbose: true,
