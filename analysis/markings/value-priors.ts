@@ -24,13 +24,12 @@ function measureDistanceToRange(value: number, min: number, max: number): number
   return Math.max(0, min - value, value - max);
 }
 
-function isCommercialRating({ dualLoadIndex, speedSymbol }: LoadSpeed): boolean {
-  return dualLoadIndex !== null || COMMERCIAL_SPEED_SYMBOLS.includes(speedSymbol);
+function findUsualLoadIndices(size: Pick<TyreSize, 'widthMm' | 'aspectPercent' | 'rimInches'>) {
+  return USUAL_LOAD_INDICES.get(`${size.widthMm}/${size.aspectPercent}R${size.rimInches}`);
 }
 
 function computeUnusualLoadCost(loadSpeed: LoadSpeed, size?: TyreSize): number {
-  const indices =
-    size && USUAL_LOAD_INDICES.get(`${size.widthMm}/${size.aspectPercent}R${size.rimInches}`);
+  const indices = size && findUsualLoadIndices(size);
   if (!indices || loadSpeed.dualLoadIndex !== null) return 0;
 
   const shortfalls = indices.map((index) => index - loadSpeed.loadIndex);
@@ -39,7 +38,8 @@ function computeUnusualLoadCost(loadSpeed: LoadSpeed, size?: TyreSize): number {
 }
 
 function getLoadIndexRange(loadSpeed: LoadSpeed, size?: TyreSize): [min: number, max: number] {
-  const isCommercial = isCommercialRating(loadSpeed);
+  const isCommercial =
+    loadSpeed.dualLoadIndex !== null || COMMERCIAL_SPEED_SYMBOLS.includes(loadSpeed.speedSymbol);
   if (!size?.widthMm || !size.aspectPercent || !size.rimInches) {
     return [68, isCommercial ? Infinity : MAX_CAR_LOAD_INDEX];
   }
@@ -78,7 +78,7 @@ export function computeSizePriorCost(
   rimInches: number,
 ): number {
   if (!Number.isInteger(rimInches)) return TRUCK_SIZE_COST;
-  if (USUAL_LOAD_INDICES.has(`${widthMm}/${aspectPercent}R${rimInches}`)) return 0;
+  if (findUsualLoadIndices({ widthMm, aspectPercent, rimInches })) return 0;
   const typicalWidthMm = 208 + 14 * (rimInches - 16);
   const sidewallHeightMm = (widthMm * aspectPercent) / 100;
   const maxWidthMm = typicalWidthMm + (sidewallHeightMm >= 150 ? 60 : 30);

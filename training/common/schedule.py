@@ -8,8 +8,13 @@ WARMUP_STEPS = 40
 DECAY_FRACTION = 0.7
 
 
-def compute_rate_factor(step: int, remaining_fraction: float) -> float:
-    return min(1, step / WARMUP_STEPS, remaining_fraction / DECAY_FRACTION)
+def compute_rate_factor(
+    step: int,
+    remaining_fraction: float,
+    warmup_steps: int = WARMUP_STEPS,
+    decay_fraction: float = DECAY_FRACTION,
+) -> float:
+    return min(1, step / warmup_steps, remaining_fraction / decay_fraction)
 
 
 def generate_rate_factors(duration_seconds: float) -> Iterator[float]:

@@ -23,3 +23,7 @@ CROP_WIDTH_PX = 224
 
 FloatImage = NDArray[np.float32]
 ByteImage = NDArray[np.uint8]
+
+
+def get_symbol_class(symbol: str) -> int:
+    return ALPHABET.index(symbol) + 1

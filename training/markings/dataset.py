@@ -10,7 +10,12 @@ import torch
 from torch import Tensor
 from torch.utils.data import IterableDataset
 
-from training.markings.config import ALPHABET, CANVAS_WIDTH_PX, CHARACTER_PITCH_PX, CROP_WIDTH_PX
+from training.markings.config import (
+    CANVAS_WIDTH_PX,
+    CHARACTER_PITCH_PX,
+    CROP_WIDTH_PX,
+    get_symbol_class,
+)
 from training.markings.layout import Character, TextLine, generate_sidewall
 from training.markings.sampling import sample_boolean
 
@@ -66,7 +71,7 @@ def sample_window(
         return [centre_x, target.centre_y, -width, -target.cap_height], labels, positions
     characters = list_characters(lines, target, centre_x - width / 2, centre_x + width / 2)
     for index, character in enumerate(characters):
-        labels[index] = ALPHABET.index(character.symbol) + 1
+        labels[index] = get_symbol_class(character.symbol)
         positions[index] = ((character.left + character.right) / 2 - centre_x) / width
     return [centre_x, target.centre_y, width, target.cap_height], labels, positions
 

@@ -16,11 +16,11 @@ from torch.nn import functional
 
 from training.markings.camera import sample_pixels
 from training.markings.config import (
-    ALPHABET,
     CAP_HEIGHT_PX,
     CROP_HEIGHT_PX,
     CROP_WIDTH_PX,
     ByteImage,
+    get_symbol_class,
 )
 from training.markings.dataset import MAX_LABEL_LENGTH
 from training.markings.sensor import degrade_photos
@@ -65,7 +65,7 @@ def build_line_atlas(photo_directory: Path) -> Image.Image:
 
 
 def encode_label(text: str) -> list[int]:
-    return [ALPHABET.index(symbol) + 1 for symbol in text] + [0] * (MAX_LABEL_LENGTH - len(text))
+    return [get_symbol_class(symbol) for symbol in text] + [0] * (MAX_LABEL_LENGTH - len(text))
 
 
 class PhotographedLines:

@@ -4,9 +4,9 @@ import torch
 from torch import Tensor
 from torch.nn import functional
 
-from training.markings.config import ALPHABET
+from training.markings.config import get_symbol_class
 
-SPACE_CLASS = ALPHABET.index(" ") + 1
+SPACE_CLASS = get_symbol_class(" ")
 CENTRE_LOSS_WEIGHT = 0.1
 MEAN_LABEL_LENGTH = 10
 

@@ -8,7 +8,10 @@ from pathlib import Path
 import torch
 from torch import Tensor, nn
 
+from training.common.schedule import compute_rate_factor
+
 WARMUP_STEP_COUNT = 15
+DECAY_FRACTION = 0.625
 LOG_INTERVAL_STEPS = 50
 
 
@@ -37,7 +40,9 @@ def train_network(
     losses: list[float] = []
     start_time = time.monotonic()
     while (progress := (time.monotonic() - start_time) / arguments.duration_seconds) < 1:
-        schedule = min((len(losses) + 1) / WARMUP_STEP_COUNT, 1, 1.6 * (1 - progress))
+        schedule = compute_rate_factor(
+            len(losses) + 1, 1 - progress, WARMUP_STEP_COUNT, DECAY_FRACTION
+        )
         for group, peak_rate in zip(optimiser.param_groups, peak_rates, strict=True):
             group["lr"] = peak_rate * schedule
 

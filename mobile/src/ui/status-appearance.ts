@@ -22,9 +22,9 @@ export const RATING_APPEARANCES: Record<Rating, StatusAppearance> = {
 };
 
 export const SEVERITY_APPEARANCES: Record<Severity, StatusAppearance> = {
-  none: { tone: SEVERITY_TONES.none, icon: 'check' },
+  none: { tone: SEVERITY_TONES.none, icon: RATING_APPEARANCES.good.icon },
   minor: { tone: SEVERITY_TONES.minor, icon: 'info' },
-  moderate: { tone: SEVERITY_TONES.moderate, icon: 'eye' },
-  severe: { tone: SEVERITY_TONES.severe, icon: 'alert-triangle' },
-  unknown: { tone: SEVERITY_TONES.unknown, icon: 'help-circle' },
+  moderate: { tone: SEVERITY_TONES.moderate, icon: RATING_APPEARANCES.monitor.icon },
+  severe: { tone: SEVERITY_TONES.severe, icon: RATING_APPEARANCES.seek_professional.icon },
+  unknown: { tone: SEVERITY_TONES.unknown, icon: RATING_APPEARANCES.inconclusive.icon },
 };
