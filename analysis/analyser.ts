@@ -9,7 +9,7 @@ import { MODEL_DIRECTORY, type InferenceOptions } from './model-session';
 import { createAnalysisStages } from './stages';
 
 /** Increment when a change to thresholds or rules can alter a result. */
-const RULES_VERSION = 1;
+const RULES_VERSION = 2;
 
 /** An `Analyser` that also accepts a subset of the photos, and then reports only their areas. */
 export interface PhotoAnalyser extends Analyser {

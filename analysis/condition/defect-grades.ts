@@ -50,7 +50,7 @@ export const DEFECT_GRADES: Record<PhotoStep, Partial<Record<Defect, DefectGrade
       { minScore: 2.6, severity: 'moderate', summary: CRACKS },
       { minScore: 1.55, severity: 'moderate', summary: POSSIBLE_CRACKS },
     ],
-    worn: [{ minScore: 0.6, severity: 'moderate', summary: TORN_SIDEWALL }],
+    worn: [{ minScore: 1.6, severity: 'moderate', summary: TORN_SIDEWALL }],
   },
   wheel: {
     bulge: [

@@ -1,5 +1,6 @@
 import type { Finding } from '@treadlight/domain/analysis';
 
+import type { Defect } from './defect-detector';
 import type { DefectEvidence } from './defect-evidence';
 import { computeDefectProbability, DEFECT_GRADES } from './defect-grades';
 
@@ -9,6 +10,12 @@ const NOTHING_SEEN_SUMMARIES: Record<RubberArea, string> = {
   tread:
     "No worn-out patches, tears or cracks were seen in this part of the tread. A photo can't measure depth, so check that with a gauge.",
   sidewall: 'No cracks or bulges were seen in the part of the sidewall that the photos show.',
+};
+
+/** The defects that each of those summaries rules out, which set its confidence. */
+const EXCLUDED_DEFECTS: Record<RubberArea, Defect[]> = {
+  tread: ['worn', 'cracked'],
+  sidewall: ['cracked', 'bulge'],
 };
 
 /** Returns the most severe, then the most certain, defect that `evidence` supports. */
@@ -31,9 +38,9 @@ export function createNothingSeenFinding(
   area: RubberArea,
   evidence: readonly DefectEvidence[],
 ): Finding {
-  const probabilities = evidence.map(({ defect, score }) =>
-    computeDefectProbability(defect, score),
-  );
+  const probabilities = evidence
+    .filter(({ defect }) => EXCLUDED_DEFECTS[area].includes(defect))
+    .map(({ defect, score }) => computeDefectProbability(defect, score));
   return {
     area,
     severity: 'none',

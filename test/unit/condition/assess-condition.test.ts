@@ -5,6 +5,8 @@ import { assessCondition } from '@/analysis/assess-condition';
 import { DEFECT_GRADES } from '@/analysis/condition/defect-grades';
 
 const CERTAIN_SCORE = 20;
+// The 98th percentile of sound sidewalls, whose smooth rubber resembles a bald tread.
+const SMOOTH_SIDEWALL_WEAR_SCORE = 1.3;
 const BOX = { x: 0.1, y: 0.2, width: 0.3, height: 0.4 };
 const WRONG_VIEW = { code: 'wrong_view', isBlocking: true, message: 'Wrong view.' };
 const ALL_GRADES = Object.values(DEFECT_GRADES).flatMap((grades) => Object.values(grades).flat());
@@ -55,6 +57,20 @@ test('a borderline score is moderate and states the doubt', () => {
     summary: expect.stringContaining('doubt'),
   });
   expect(finding.confidence).toBeLessThan(0.6);
+});
+
+test('a smooth sidewall is not reported as worn', () => {
+  const photo = createPhoto('sidewall', { worn: SMOOTH_SIDEWALL_WEAR_SCORE });
+  expect(assessCondition([photo])).toMatchObject([{ severity: 'none' }]);
+});
+
+test('the wear score does not lower the confidence that a sidewall has no cracks or bulges', () => {
+  const photo = createPhoto('sidewall', {
+    worn: SMOOTH_SIDEWALL_WEAR_SCORE,
+    cracked: -CERTAIN_SCORE,
+    bulge: -CERTAIN_SCORE,
+  });
+  expect(assessCondition([photo])[0].confidence).toBeCloseTo(1);
 });
 
 test('no summary calls a tyre safe or legal, or gives millimetres', () => {
