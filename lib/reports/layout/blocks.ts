@@ -1,6 +1,7 @@
 import type { PDFPage } from '@cantoo/pdf-lib';
 import type { StatusTone } from '@treadlight/domain/status-tones';
 
+import { fillRectangle } from './drawing';
 import type { ReportFonts } from './fonts';
 import { colors, tones } from './theme';
 
@@ -28,7 +29,7 @@ export function createRule(): Block {
   return (width) => ({
     height: RULE_THICKNESS_PT,
     draw(page, x, y) {
-      page.drawRectangle({ x, y, width, height: -RULE_THICKNESS_PT, color: colors.border });
+      fillRectangle(page, { x, y, width, height: -RULE_THICKNESS_PT, color: colors.border });
     },
   });
 }
@@ -84,8 +85,8 @@ export function createPanel(tone: StatusTone, content: Block): Block {
       draw(page, x, top) {
         const { accent, fill } = tones[tone];
         const y = top - height;
-        page.drawRectangle({ x, y, width, height, color: fill });
-        page.drawRectangle({ x, y, width: PANEL_STRIPE_WIDTH_PT, height, color: accent });
+        fillRectangle(page, { x, y, width, height, color: fill });
+        fillRectangle(page, { x, y, width: PANEL_STRIPE_WIDTH_PT, height, color: accent });
         box.draw(page, x + contentOffset, top - PANEL_PADDING_PT);
       },
     };

@@ -3,11 +3,17 @@ import type { PDFDocument, PDFFont } from '@cantoo/pdf-lib';
 import { loadFontFile } from './font-files';
 import type { FontRole } from './theme';
 
+interface ShapedGrapheme {
+  /** Hexadecimal glyph ids in the embedded subset. */
+  glyphCodes: string;
+  /** The advance width at a font size of 1. */
+  unitWidth: number;
+}
+
 export interface EmbeddedFont {
   pdfFont: PDFFont;
   codePoints: ReadonlySet<number>;
-  /** Returns the advance width at a font size of 1. */
-  measureGrapheme(grapheme: string): number;
+  shapeGrapheme(grapheme: string): ShapedGrapheme;
 }
 
 /** The fonts of each role, in order of preference. */
@@ -25,7 +31,7 @@ const SCRIPT_FONTS = [
   },
 ];
 
-// Text is measured by grapheme, so substitutions are off. pdf-lib ignores glyph positioning.
+// Text is shaped by grapheme, so substitutions are off. pdf-lib ignores glyph positioning.
 const DISABLED_FEATURE_TAGS = ['calt', 'ccmp', 'frac', 'liga', 'locl', 'kern', 'mark', 'mkmk'];
 
 /** Embeds the brand's fonts, and a further font for each script that `userText` needs. */
@@ -56,14 +62,17 @@ async function embedFont(document: PDFDocument, fileName: string): Promise<Embed
     subset: true,
     features: Object.fromEntries(DISABLED_FEATURE_TAGS.map((tag) => [tag, false])),
   });
-  const widthCache = new Map<string, number>();
+  const shapedGraphemes = new Map<string, ShapedGrapheme>();
   return {
     pdfFont,
     codePoints,
-    measureGrapheme(grapheme) {
-      const width = widthCache.get(grapheme) ?? pdfFont.widthOfTextAtSize(grapheme, 1);
-      widthCache.set(grapheme, width);
-      return width;
+    shapeGrapheme(grapheme) {
+      const shapedGrapheme = shapedGraphemes.get(grapheme) ?? {
+        glyphCodes: pdfFont.encodeText(grapheme).asString(),
+        unitWidth: pdfFont.widthOfTextAtSize(grapheme, 1),
+      };
+      shapedGraphemes.set(grapheme, shapedGrapheme);
+      return shapedGrapheme;
     },
   };
 }

@@ -4,7 +4,7 @@ type FontList = ReportFonts['regular'];
 
 /** Consecutive characters in one font. */
 export interface TextRun {
-  text: string;
+  glyphCodes: string;
   font: EmbeddedFont;
   width: number;
 }
@@ -48,9 +48,10 @@ export function measureRuns(runs: readonly TextRun[]): number {
 /** Returns one run for each grapheme, in the first font that can draw it. */
 function splitRuns(text: string, fonts: FontList, size: number): TextRun[] {
   return splitGraphemes(text).map((grapheme) => {
-    const font = fonts.find((candidate) => hasGlyphs(candidate, grapheme));
-    const run = font ? { text: grapheme, font } : { text: MISSING_GLYPH, font: fonts[0] };
-    return { ...run, width: run.font.measureGrapheme(run.text) * size };
+    const matchingFont = fonts.find((candidate) => hasGlyphs(candidate, grapheme));
+    const font = matchingFont ?? fonts[0];
+    const { glyphCodes, unitWidth } = font.shapeGrapheme(matchingFont ? grapheme : MISSING_GLYPH);
+    return { glyphCodes, font, width: unitWidth * size };
   });
 }
 
@@ -65,7 +66,7 @@ function mergeRuns(runs: readonly TextRun[]): TextRun[] {
   for (const run of runs) {
     const previousRun = mergedRuns.at(-1);
     if (previousRun?.font === run.font) {
-      previousRun.text += run.text;
+      previousRun.glyphCodes += run.glyphCodes;
       previousRun.width += run.width;
     } else {
       mergedRuns.push({ ...run });

@@ -1,4 +1,5 @@
 import type { Block } from './blocks';
+import { drawTextRun } from './drawing';
 import { hasGlyphs, type ReportFonts } from './fonts';
 import { breakLines, measureRuns } from './line-breaking';
 import type { TextStyle } from './theme';
@@ -23,7 +24,7 @@ export function createText(rawText: string, requestedStyle: TextStyle): Block {
           const y = top - baselineOffset - lineIndex * lineHeight;
           let x = left + (width - measureRuns(runs)) * ALIGNMENT_FACTORS[align];
           for (const run of runs) {
-            page.drawText(run.text, { x, y, size, color, font: run.font.pdfFont });
+            drawTextRun(page, run, { x, y, size, color });
             x += run.width;
           }
         }
