@@ -2,18 +2,16 @@ import type { PhotoStep } from '@treadlight/domain/analysis';
 import {
   computePhotoTransform,
   getPhotoSizeError,
-  JPEG_QUALITY,
   type PhotoSize,
 } from '@treadlight/domain/photo-size';
 import sharp from 'sharp';
 
 import { createFieldProblem, type ProblemError } from '../problem-error';
 import type { PhotoVariant } from './photo-store';
+import { JPEG_OPTIONS, reducePhoto } from './reduce-photo';
 
 const MAX_MEGAPIXELS = 50;
-const THUMBNAIL_LONG_SIDE_PX = 400;
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
-const JPEG_OPTIONS = { quality: JPEG_QUALITY * 100 };
 // The default also fails on warnings, which intact photos from some Samsung phones trigger.
 const DECODE_OPTIONS = { failOn: 'error', autoOrient: true } as const;
 
@@ -58,11 +56,9 @@ export async function normalisePhoto(photo: UploadedPhoto): Promise<NormalisedPh
     .jpeg(JPEG_OPTIONS)
     .toBuffer()
     .catch(() => throwCorruptPhotoError(photo.step));
-  const thumbnail = await sharp(full)
-    .resize(THUMBNAIL_LONG_SIDE_PX, THUMBNAIL_LONG_SIDE_PX, { fit: 'inside' })
-    .jpeg(JPEG_OPTIONS)
-    .toBuffer();
-  return { step: photo.step, ...outputSize, variants: { full, thumbnail } };
+  const print = await reducePhoto(full, 'print');
+  const thumbnail = await reducePhoto(print, 'thumbnail');
+  return { step: photo.step, ...outputSize, variants: { full, print, thumbnail } };
 }
 
 function throwCorruptPhotoError(step: PhotoStep): never {

@@ -1,4 +1,4 @@
-export const PHOTO_VARIANTS = ['full', 'thumbnail'] as const;
+export const PHOTO_VARIANTS = ['full', 'print', 'thumbnail'] as const;
 export type PhotoVariant = (typeof PHOTO_VARIANTS)[number];
 
 /** Private storage for JPEG files. Every method rejects while the store is unreachable. */

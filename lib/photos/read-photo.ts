@@ -7,6 +7,7 @@ import { withUserTransaction, type UserDatabase } from '../db/transaction';
 import { createNotFoundError } from '../problem-error';
 import type { PhotoVariant } from './photo-store';
 import { throwPhotoStoreUnavailable } from './photo-store-error';
+import { reducePhoto } from './reduce-photo';
 
 export async function readOwnedPhoto(
   context: UserContext,
@@ -18,16 +19,15 @@ export async function readOwnedPhoto(
   return readStoredPhoto(context, photo.storageId, variant);
 }
 
-/** Maps each of the distinct `photoIds` to its JPEG, with one database query. */
-export async function readOwnedPhotos(
+/** Maps each of the distinct `photoIds` to its `print` variant, with one database query. */
+export async function readOwnedPrintPhotos(
   context: UserContext,
   photoIds: string[],
-  variant: PhotoVariant,
 ): Promise<Map<string, Buffer>> {
   const rows = await findOwnedPhotos(context, photoIds);
   if (rows.length < photoIds.length) throw createNotFoundError('photo');
   const entries = rows.map(
-    async ({ id, storageId }) => [id, await readStoredPhoto(context, storageId, variant)] as const,
+    async ({ id, storageId }) => [id, await readPrintPhoto(context, storageId)] as const,
   );
   return new Map(await Promise.all(entries));
 }
@@ -44,6 +44,13 @@ function findOwnedPhotos(
       .innerJoin(inspections, eq(inspections.id, photos.inspectionId))
       .where(inArray(photos.id, photoIds)),
   );
+}
+
+/** Photos that version 1.0 stored have no `print` variant. */
+async function readPrintPhoto(context: StorageContext, storageId: string): Promise<Buffer> {
+  const { photoStore } = context;
+  const jpeg = await photoStore.readPhoto(storageId, 'print').catch(throwPhotoStoreUnavailable);
+  return jpeg ?? reducePhoto(await readStoredPhoto(context, storageId, 'full'), 'print');
 }
 
 async function readStoredPhoto(

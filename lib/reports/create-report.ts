@@ -1,22 +1,18 @@
 import type { Inspection } from '@treadlight/domain/inspection';
 import type { ReportQuery } from '@treadlight/domain/report';
-import sharp from 'sharp';
 
 import type { UserContext } from '../context';
 import type { Transaction } from '../db/database';
 import { withUserTransaction } from '../db/transaction';
 import type { Download } from '../http/download-response';
 import { loadInspection } from '../inspections/inspection-queries';
-import { readOwnedPhotos } from '../photos/read-photo';
+import { readOwnedPrintPhotos } from '../photos/read-photo';
 import { loadEntitlement } from '../plans/entitlement';
 import { ProblemError } from '../problem-error';
 import { loadVehicleTyres } from '../tyres/tyre-queries';
 import { loadVehicle } from '../vehicles/vehicle-queries';
 import { listReportedInspections, renderReport } from './render-report';
 import type { ReportRecords } from './report-content';
-
-// About 270 dpi at the printed size, and small enough to send by e-mail.
-const PHOTO_LONG_SIDE_PX = 800;
 
 export async function createVehicleReport(
   context: UserContext,
@@ -63,17 +59,7 @@ async function createReport(
 ): Promise<Download> {
   const photos = listReportedInspections(records).flatMap(({ inspection }) => inspection.photos);
   const photoIds = photos.map(({ id }) => id);
-  const storedJpegs = await readOwnedPhotos(context, photoIds, 'full');
-  const jpegEntries = await Promise.all(
-    Array.from(storedJpegs, async ([id, jpeg]) => [id, await resizeForPrint(jpeg)] as const),
-  );
-  const content = { ...records, jpegsByPhotoId: new Map(jpegEntries), now: new Date(), timeZone };
+  const jpegsByPhotoId = await readOwnedPrintPhotos(context, photoIds);
+  const content = { ...records, jpegsByPhotoId, now: new Date(), timeZone };
   return { fileName, contentType: 'application/pdf', body: await renderReport(content) };
-}
-
-function resizeForPrint(jpeg: Buffer): Promise<Uint8Array> {
-  return sharp(jpeg)
-    .resize(PHOTO_LONG_SIDE_PX, PHOTO_LONG_SIDE_PX, { fit: 'inside' })
-    .jpeg()
-    .toBuffer();
 }

@@ -9,7 +9,7 @@ import { createBackendTest, waitForEmptyQueue } from './fixtures';
 
 const test = createBackendTest();
 
-const FILES_PER_INSPECTION = 6;
+const FILES_PER_INSPECTION = 9;
 
 describe.each([
   ['an inspection', (inspection) => `/inspections/${inspection.id}`],

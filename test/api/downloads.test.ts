@@ -1,8 +1,12 @@
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+
 import { FRONT_TO_REAR_MOVES } from '@treadlight/domain/tyres/rotation-patterns';
 import { strFromU8, unzipSync } from 'fflate';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { getSuccessBody } from '@/dev/api-client';
+import { getPhotoKey } from '@/lib/photos/photo-store';
 import { extractPdfPages } from '@/test/support/pdf-text';
 import { startTestBackend, type TestBackend } from '@/test/support/test-backend';
 import type { TestUser } from '@/test/support/test-user';
@@ -62,10 +66,30 @@ describe('GET /vehicles/:id/report', () => {
 });
 
 describe('GET /inspections/:id/report', () => {
+  async function countReportImages(inspectionId) {
+    const pdf = getSuccessBody(await user.get(`/inspections/${inspectionId}/report`));
+    return pdf.toString('latin1').match(/\/Subtype \/Image/g).length;
+  }
+
+  async function deletePrintVariants(inspectionId) {
+    const rows = await backend.database.query(
+      'select storage_id from photos where inspection_id = $1',
+      [inspectionId],
+    );
+    for (const row of rows) {
+      await rm(join(backend.photoDirectory, getPhotoKey(row.storage_id, 'print')));
+    }
+  }
+
   it('embeds the three photos', async () => {
     const { id } = await user.completeInspection(vehicleId);
-    const pdf = getSuccessBody(await user.get(`/inspections/${id}/report`));
-    expect(pdf.toString('latin1').match(/\/Subtype \/Image/g)).toHaveLength(3);
+    expect(await countReportImages(id)).toBe(3);
+  });
+
+  it('embeds photos that were stored without a print variant', async () => {
+    const { id } = await user.completeInspection(vehicleId);
+    await deletePrintVariants(id);
+    expect(await countReportImages(id)).toBe(3);
   });
 
   it('responds with 409 for an inspection without a result', async () => {

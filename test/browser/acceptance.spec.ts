@@ -149,7 +149,7 @@ test('Cascade delete', async ({ app, backend, user }) => {
   const vehicle = await user.createVehicle();
   await user.completeInspection(vehicle.id, { position: 'FL' });
   await user.completeInspection(vehicle.id, { position: 'FR' });
-  expect(await listNewPhotoFiles()).toHaveLength(12);
+  expect(await listNewPhotoFiles()).toHaveLength(18);
   await app.signIn(user);
   await app.openVehicle();
 

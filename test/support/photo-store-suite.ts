@@ -2,32 +2,33 @@ import { randomBytes, randomUUID } from 'node:crypto';
 
 import { expect, test } from 'vitest';
 
-import type { PhotoStore } from '@/lib/photos/photo-store';
+import { PHOTO_VARIANTS, type PhotoStore } from '@/lib/photos/photo-store';
 
 interface StoreFactories {
   openStore(): Promise<PhotoStore>;
   openUnavailableStore(): Promise<PhotoStore>;
 }
 
-const FULL_BYTES = randomBytes(300_000);
-const THUMBNAIL_BYTES = randomBytes(10_000);
+const BYTES_BY_VARIANT = {
+  full: randomBytes(300_000),
+  print: randomBytes(80_000),
+  thumbnail: randomBytes(10_000),
+};
 
-async function writeBothVariants(store: PhotoStore): Promise<string> {
+async function writeAllVariants(store: PhotoStore): Promise<string> {
   const storageId = randomUUID();
-  await store.writePhoto(storageId, 'full', FULL_BYTES);
-  await store.writePhoto(storageId, 'thumbnail', THUMBNAIL_BYTES);
+  for (const variant of PHOTO_VARIANTS) {
+    await store.writePhoto(storageId, variant, BYTES_BY_VARIANT[variant]);
+  }
   return storageId;
 }
 
 /** Defines the tests that every `PhotoStore` implementation must pass. */
 export function definePhotoStoreSuite({ openStore, openUnavailableStore }: StoreFactories): void {
-  test.for([
-    ['full', FULL_BYTES],
-    ['thumbnail', THUMBNAIL_BYTES],
-  ] as const)('variant %s is read back unchanged', async ([variant, expectedBytes]) => {
+  test.for(PHOTO_VARIANTS)('variant %s is read back unchanged', async (variant) => {
     const store = await openStore();
-    const bytes = await store.readPhoto(await writeBothVariants(store), variant);
-    expect(bytes?.equals(expectedBytes)).toBe(true);
+    const bytes = await store.readPhoto(await writeAllVariants(store), variant);
+    expect(bytes?.equals(BYTES_BY_VARIANT[variant])).toBe(true);
   });
 
   test('a missing photo reads as null', async () => {
@@ -35,18 +36,17 @@ export function definePhotoStoreSuite({ openStore, openUnavailableStore }: Store
     expect(await store.readPhoto(randomUUID(), 'full')).toBeNull();
   });
 
-  test('deletion removes both variants', async () => {
+  test.for(PHOTO_VARIANTS)('deletion removes variant %s', async (variant) => {
     const store = await openStore();
-    const storageId = await writeBothVariants(store);
+    const storageId = await writeAllVariants(store);
     await store.deletePhoto(storageId);
-    expect(await store.readPhoto(storageId, 'full')).toBeNull();
-    expect(await store.readPhoto(storageId, 'thumbnail')).toBeNull();
+    expect(await store.readPhoto(storageId, variant)).toBeNull();
   });
 
   test('deletion leaves other photos', async () => {
     const store = await openStore();
-    const keptStorageId = await writeBothVariants(store);
-    await store.deletePhoto(await writeBothVariants(store));
+    const keptStorageId = await writeAllVariants(store);
+    await store.deletePhoto(await writeAllVariants(store));
     expect(await store.readPhoto(keptStorageId, 'full')).not.toBeNull();
   });
 
@@ -63,7 +63,7 @@ export function definePhotoStoreSuite({ openStore, openUnavailableStore }: Store
   test('every operation rejects while the store is unavailable', async () => {
     const store = await openUnavailableStore();
     await expect(store.checkHealth()).rejects.toThrow();
-    await expect(store.writePhoto(randomUUID(), 'full', FULL_BYTES)).rejects.toThrow();
+    await expect(store.writePhoto(randomUUID(), 'full', BYTES_BY_VARIANT.full)).rejects.toThrow();
     await expect(store.readPhoto(randomUUID(), 'full')).rejects.toThrow();
     await expect(store.deletePhoto(randomUUID())).rejects.toThrow();
   });
