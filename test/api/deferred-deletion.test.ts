@@ -11,6 +11,7 @@ import { closeStorage, openStorage } from '@/lib/storage';
 import { purgeDeletedVehicles, REQUEST_BATCH_SIZE } from '@/lib/vehicles/vehicle-purge';
 
 import { createStubAnalyser } from '../stand-ins/stub-analyser';
+import { startServerProcess } from '../support/server-process';
 import { startTestBackend, type TestBackend } from '../support/test-backend';
 import { waitUntil } from '../support/wait-until';
 import { expectNoOrphanedFiles, expectProblem } from './assertions';
@@ -69,6 +70,27 @@ async function runWorkerUntilPurged() {
     return tombstones.length === 0;
   });
   await waitForEmptyQueue(backend);
+}
+
+/** The table lock blocks the purge inside its transaction until the worker has been killed. */
+function killWorkerDuringPurge() {
+  return backend.database.client.transaction(async (transaction) => {
+    await transaction.execute('lock table deleted_ids in share mode');
+    const workerProcess = await startServerProcess(
+      'test/faults/stub-worker.ts',
+      backend.settings,
+      'worker started',
+    );
+    onTestFinished(() => workerProcess.stop('SIGKILL'));
+    await waitUntil(async () => {
+      const blockedQueries = await backend.database.query(
+        `select pid from pg_stat_activity where datname = current_database()
+           and wait_event_type = 'Lock' and query ~ '^delete from "(inspections|vehicles)"'`,
+      );
+      return blockedQueries.length > 0;
+    });
+    await workerProcess.stop('SIGKILL');
+  });
 }
 
 describe('a deleted vehicle that is not yet purged', () => {
@@ -214,6 +236,18 @@ test('a purge that fails part-way is repeated', async () => {
     purgeDeletedVehicles({ database: backend.database.client }, new AbortController().signal),
   ).rejects.toMatchObject({ cause: { constraint: 'reject_vehicle' } });
   await backend.database.query('alter table deleted_ids drop constraint reject_vehicle');
+
+  await runWorkerUntilPurged();
+
+  expect(await selectOwnedRows('photos', user)).toEqual([]);
+  await expectNoOrphanedFiles(backend);
+});
+
+test('a purge whose worker is killed is finished by the next worker', async () => {
+  const { user, vehicleId } = await createLargeVehicle();
+  await user.delete(`/vehicles/${vehicleId}`);
+  await killWorkerDuringPurge();
+  expect(await selectOwnedRows('photos', user)).not.toEqual([]);
 
   await runWorkerUntilPurged();
 
