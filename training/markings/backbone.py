@@ -11,6 +11,8 @@ from torch.nn import functional
 
 # PP-OCR expects inputs in [-1, 1]; contrast normalisation gives [-4, 4].
 INPUT_SCALE = 0.3
+# The source's last stage has 480 channels, for thousands of characters. Half suffice for 46.
+MAX_CHANNELS = 240
 
 
 class Shift(nn.Module):
@@ -33,21 +35,23 @@ class SqueezeExcitation(nn.Module):
 
 def create_convolution(node: onnx.NodeProto, weight: Tensor, bias: Tensor) -> nn.Conv2d:
     attributes = {item.name: helper.get_attribute_value(item) for item in node.attribute}
+    weight, bias = weight[:MAX_CHANNELS, :MAX_CHANNELS], bias[:MAX_CHANNELS]
+    group_count = min(attributes["group"], MAX_CHANNELS)
     output_channels, group_channels, kernel_size, _ = weight.shape
     convolution = nn.Conv2d(
-        group_channels * attributes["group"],
+        group_channels * group_count,
         output_channels,
         kernel_size,
         tuple(attributes["strides"]),
         kernel_size // 2,
-        groups=attributes["group"],
+        groups=group_count,
     )
     convolution.load_state_dict({"weight": weight, "bias": bias})
     return convolution
 
 
 def load_backbone(onnx_path: Path) -> nn.Sequential:
-    """Returns a greyscale network with 480 output channels at stride (16, 4).
+    """Returns a greyscale network with `MAX_CHANNELS` output channels at stride (16, 4).
 
     The source graph surrounds each activation with scalar affine transforms. They are folded into
     the convolutions, except for shifts that precede zero padding or a gate.

@@ -20,18 +20,18 @@ VIEWS_PER_CANVAS = 2
 PHOTOGRAPHED_CROP_RATIO = 0.12
 
 
-def load_textures(atlas_path: Path, device: torch.device) -> Tensor:
+def load_textures(atlas_path: Path) -> Tensor:
     """Returns the atlas's square tiles as standardised log luminance."""
-    atlas = torch.from_numpy(np.array(Image.open(atlas_path))).to(device)
+    atlas = torch.from_numpy(np.array(Image.open(atlas_path)))
     tiles = (atlas.view(-1, 1, atlas.shape[1], atlas.shape[1]) + 10.0).log()
     return (tiles - tiles.mean((2, 3), keepdim=True)) / (tiles.std((2, 3), keepdim=True) + 0.01)
 
 
 class BatchRenderer:
-    def __init__(self, data_directory: Path, device: torch.device) -> None:
-        self.rubber_textures = load_textures(data_directory / "rubber.jpg", device)
-        self.scene_textures = load_textures(data_directory / "scenes.jpg", device)
-        self.photographed_lines = PhotographedLines(data_directory / "lines.png", device)
+    def __init__(self, data_directory: Path) -> None:
+        self.rubber_textures = load_textures(data_directory / "rubber.jpg")
+        self.scene_textures = load_textures(data_directory / "scenes.jpg")
+        self.photographed_lines = PhotographedLines(data_directory / "lines.png")
 
     def render_surface(self, samples: Sample) -> Tensor:
         return weather_surface(shade_relief(samples.relief), self.rubber_textures)

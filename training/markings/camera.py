@@ -47,9 +47,8 @@ class Camera:
 
     def unproject_grid(self, stride_px: int) -> tuple[Tensor, Tensor]:
         """Returns the canvas coordinates of the centre of each `stride_px` cell of the photo."""
-        device = self.radius.device
-        columns = torch.arange(stride_px / 2, self.photo_width, stride_px, device=device)
-        rows = torch.arange(stride_px / 2, self.photo_height, stride_px, device=device)[:, None]
+        columns = torch.arange(stride_px / 2, self.photo_width, stride_px)
+        rows = torch.arange(stride_px / 2, self.photo_height, stride_px)[:, None]
         x, y = rotate_points(
             columns - self.photo_width / 2, rows - self.photo_height / 2, -self.rotation
         )

@@ -19,7 +19,7 @@ CHARACTER_PITCH_PX: int = _CONFIG["characterPitchPx"]
 # A canvas is a flat sidewall band at twice the photo's resolution.
 CANVAS_HEIGHT_PX = 320
 CANVAS_WIDTH_PX = 1280
-CROP_WIDTH_PX = 224
+CROP_WIDTH_PX = 208
 
 FloatImage = NDArray[np.float32]
 ByteImage = NDArray[np.uint8]

@@ -15,8 +15,8 @@ def extract_crops(photos: Tensor, camera: Camera, windows: Tensor) -> Tensor:
     """Returns a crop for each row of `windows`, which has shape (batch, crop count, 4)."""
     centre_x, centre_y, width, cap_height = windows.view(-1, 4, 1, 1).chunk(4, dim=1)
     row_count, column_count = SUPERSAMPLING * CROP_HEIGHT_PX, SUPERSAMPLING * CROP_WIDTH_PX
-    along = torch.linspace(-0.5, 0.5, column_count, device=photos.device)
-    across = torch.linspace(-0.5, 0.5, row_count, device=photos.device)[:, None]
+    along = torch.linspace(-0.5, 0.5, column_count)
+    across = torch.linspace(-0.5, 0.5, row_count)[:, None]
 
     zoom = (sample_normal(width, 0.11) + sample_normal(width, 0.14) * along).exp()
     wave = torch.sin(sample_uniform(width, 2, 9) * along + sample_uniform(width, 0, 6.3))

@@ -20,7 +20,7 @@ from training.markings.layout import Character, TextLine, generate_sidewall
 from training.markings.sampling import sample_boolean
 
 MAX_LINE_COUNT = 32
-CROPS_PER_CANVAS = 6
+CROPS_PER_CANVAS = 4
 MAX_LABEL_LENGTH = 40
 MIN_LEGIBLE_CAP_HEIGHT_PX = 16
 MARKING_KINDS = ("brand", "size", "tin")
@@ -79,6 +79,8 @@ def sample_window(
 def generate_sample(font_paths: list[Path]) -> Sample:
     relief, lines = generate_sidewall(font_paths)
     legible_lines = [line for line in lines if line.cap_height >= MIN_LEGIBLE_CAP_HEIGHT_PX]
+    if not legible_lines:
+        return generate_sample(font_paths)
     legible_lines.sort(key=lambda line: random.random() - 0.5 * (line.kind in MARKING_KINDS))
     targets = (legible_lines * CROPS_PER_CANVAS)[:CROPS_PER_CANVAS]
     windows, labels, positions = zip(

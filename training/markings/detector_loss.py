@@ -30,7 +30,7 @@ def build_detector_targets(lines: Tensor, camera: Camera) -> DetectorTargets:
     distances = (canvas_y - centre_y).abs() / half_band
     distances = distances.masked_fill((canvas_x <= left) | (canvas_x >= right), 1e3)
     distance, line_index = distances.min(1, keepdim=True)
-    batch_index = torch.arange(len(lines), device=lines.device).view(-1, 1, 1)
+    batch_index = torch.arange(len(lines)).view(-1, 1, 1)
     nearest_lines = lines[batch_index, line_index[:, 0]].permute(0, 3, 1, 2)
     centre_y, cap_height, pitch, is_marking = nearest_lines[:, 2:].chunk(4, dim=1)
 

@@ -9,7 +9,6 @@ import torch
 from torch import nn
 from torch.utils.data import DataLoader
 
-from training.common.checkpoints import average_checkpoints
 from training.common.onnx_export import export_quantised_model
 from training.markings.batches import BatchRenderer
 from training.markings.config import CROP_HEIGHT_PX, CROP_WIDTH_PX
@@ -25,7 +24,7 @@ def export_detector(network: nn.Module, data_directory: Path, output_path: Path)
     torch.manual_seed(0)
     dataset = SidewallDataset(data_directory / "fonts")
     samples = next(iter(DataLoader(dataset, CALIBRATION_CANVAS_COUNT)))
-    photos, _ = BatchRenderer(data_directory, torch.device("cpu")).render_photos(samples)
+    photos, _ = BatchRenderer(data_directory).render_photos(samples)
     export_quantised_model(
         network,
         list(photos[:, None]),
@@ -53,12 +52,12 @@ def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("network", choices=["detector", "recogniser"])
     parser.add_argument("data_directory", type=Path)
-    parser.add_argument("checkpoint_paths", type=Path, nargs="+", help="averaged")
+    parser.add_argument("checkpoint_path", type=Path)
     parser.add_argument("output_directory", type=Path)
     arguments = parser.parse_args()
 
     network = build_network(arguments.network, arguments.data_directory)
-    network.load_state_dict(average_checkpoints(arguments.checkpoint_paths))
+    network.load_state_dict(torch.load(arguments.checkpoint_path))
     output_path = arguments.output_directory / f"text-{arguments.network}.onnx"
     if arguments.network == "detector":
         export_detector(network, arguments.data_directory, output_path)

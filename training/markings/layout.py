@@ -60,9 +60,8 @@ def add_text_line(
     """Moulds a random line. Returns it and the x coordinate at which free space resumes."""
     kind = sample_text_kind(cap_height) if cap_height > 13 else "decoy"
     is_wordmark = kind in ("brand", "word") and cap_height > 27
-    typeface = sample_typeface(
-        font_paths, is_wordmark or (cap_height > 30 and sample_boolean(0.25))
-    )
+    is_bold = cap_height > 30 and sample_boolean(0.55 if kind == "size" else 0.2)
+    typeface = sample_typeface(font_paths, is_wordmark or is_bold)
     # Condensed lettering is illegible at the smallest heights.
     typeface = replace(typeface, stretch=max(typeface.stretch, min(1.1, 20 / cap_height)))
     moulding = sample_letter_moulding(cap_height)
@@ -84,7 +83,7 @@ def add_text_line(
         typeset = typeset_wordmark if is_wordmark and index == 0 else typeset_text
         mask = scale_text_mask(typeset(segment, typeface), typeface, segment_height)
         has_plate = sample_boolean(get_plate_probability(kind, index, len(segments)))
-        plate_margin = round(segment_height * random.uniform(0.5, 1.4)) if has_plate else 0
+        plate_margin = round(segment_height * sample_log_uniform(0.22, 1.3)) if has_plate else 0
         ink_left, ink_right = round(mask.spans[0][0]), round(mask.spans[-1][1])
         origin = left + plate_margin - ink_left
         right = origin + ink_right + plate_margin

@@ -19,8 +19,8 @@ from training.markings.tensor_sampling import (
 
 
 def build_pixel_coordinates(images: Tensor) -> tuple[Tensor, Tensor]:
-    x = torch.arange(0.5, images.shape[3], device=images.device)
-    return x, torch.arange(0.5, images.shape[2], device=images.device)[:, None]
+    x = torch.arange(0.5, images.shape[3])
+    return x, torch.arange(0.5, images.shape[2])[:, None]
 
 
 def compute_cast_shadow(height: Tensor, light_x: Tensor, light_y: Tensor) -> Tensor:
@@ -75,7 +75,7 @@ def shade_relief(relief: Tensor) -> Tensor:
 
 def sample_texture(images: Tensor, textures: Tensor, max_zoom: float) -> Tensor:
     """Returns a randomly rotated and scaled texture, mirror-tiled to the shape of `images`."""
-    indices = torch.randint(len(textures), (len(images),), device=images.device)
+    indices = torch.randint(len(textures), (len(images),))
     angle = sample_uniform(images, 0, 2 * math.pi) * sample_bernoulli(images, 0.7)
     scale = 2 / (sample_log_uniform(images, 0.7, max_zoom) * textures.shape[3])
     x, y = build_pixel_coordinates(images)

@@ -6,7 +6,7 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-from training.markings.backbone import load_backbone
+from training.markings.backbone import MAX_CHANNELS, load_backbone
 from training.markings.config import ALPHABET
 
 Pair = tuple[int, int]
@@ -103,7 +103,7 @@ class TextRecogniser(nn.Module):
         self.preprocess = ContrastNormalisation()
         self.backbone = backbone
         self.head = nn.Sequential(
-            nn.Conv2d(480, 128, (2, 1), bias=False),
+            nn.Conv2d(MAX_CHANNELS, 128, (2, 1), bias=False),
             nn.BatchNorm2d(128),
             nn.ReLU(inplace=True),
             *(ResidualBlock(128, (1, 3), dilation) for dilation in (1, 4)),

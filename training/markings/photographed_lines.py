@@ -69,23 +69,22 @@ def encode_label(text: str) -> list[int]:
 
 
 class PhotographedLines:
-    def __init__(self, atlas_path: Path, device: torch.device) -> None:
+    def __init__(self, atlas_path: Path) -> None:
         rows = read_line_rows()
-        atlas = torch.from_numpy(np.array(Image.open(atlas_path))).to(device)
+        atlas = torch.from_numpy(np.array(Image.open(atlas_path)))
         self.strips = atlas.view(len(rows), 1, STRIP_HEIGHT_PX, STRIP_WIDTH_PX).float()
-        self.widths_px = torch.tensor([float(row["crop_width_px"]) for row in rows], device=device)
-        self.labels = torch.tensor([encode_label(row["text"]) for row in rows], device=device)
+        self.widths_px = torch.tensor([float(row["crop_width_px"]) for row in rows])
+        self.labels = torch.tensor([encode_label(row["text"]) for row in rows])
 
     def sample_crops(self, crop_count: int) -> tuple[Tensor, Tensor]:
         """Returns randomly warped, faded and degraded crops, and their labels."""
-        device = self.strips.device
-        indices = torch.randint(len(self.strips), (crop_count,), device=device)
+        indices = torch.randint(len(self.strips), (crop_count,))
         strips = self.strips[indices]
         width_px = self.widths_px[indices].view(-1, 1, 1, 1) * sample_log_uniform(strips, 0.8, 1.35)
         width_px = width_px.clamp(max=CROP_WIDTH_PX)
         left_px = (CROP_WIDTH_PX - width_px) * sample_uniform(strips, 0, 1)
-        x = torch.arange(0.25, CROP_WIDTH_PX, 0.5, device=device)
-        y = torch.arange(0.25, CROP_HEIGHT_PX, 0.5, device=device)[:, None] - CROP_HEIGHT_PX / 2
+        x = torch.arange(0.25, CROP_WIDTH_PX, 0.5)
+        y = torch.arange(0.25, CROP_HEIGHT_PX, 0.5)[:, None] - CROP_HEIGHT_PX / 2
         along = (x - left_px + sample_normal(strips, 0.15) * y) / width_px
         drift_px = sample_normal(strips, 1) + sample_normal(strips, 2) * (along - 0.5).clamp(-1, 1)
         zoom = sample_normal(strips, 0.1).exp() * STRIP_CAP_HEIGHT_PX / CAP_HEIGHT_PX

@@ -26,7 +26,7 @@ def compute_recogniser_loss(logits: Tensor, labels: Tensor, positions: Tensor) -
     # Supervising the frame at each character's centre avoids CTC's slow search for an alignment.
     rendered_labels = labels[: len(positions)]
     centre_frames = ((positions + 0.5) * frame_count).long().clamp(0, frame_count - 1)
-    crop_indices = torch.arange(len(positions), device=labels.device)[:, None]
+    crop_indices = torch.arange(len(positions))[:, None]
     centre_losses = -log_probabilities[centre_frames, crop_indices, rendered_labels]
     centre_loss = (centre_losses * (rendered_labels > SPACE_CLASS)).sum()
     return (ctc_loss + CENTRE_LOSS_WEIGHT * centre_loss) / (crop_count * MEAN_LABEL_LENGTH)

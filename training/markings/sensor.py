@@ -17,7 +17,7 @@ JPEG_BLOCK_PX = 8
 
 def apply_lens_blur(photos: Tensor) -> Tensor:
     """Convolves each photo with its own anisotropic Gaussian, for defocus and camera shake."""
-    offsets = torch.arange(-3.0, 4.0, device=photos.device)
+    offsets = torch.arange(-3.0, 4.0)
     along, across = rotate_points(offsets, offsets[:, None], sample_uniform(photos, 0, math.pi))
     sigma = 0.25 + sample_bernoulli(photos, 0.5) * sample_uniform(photos, 0, 0.6)
     shake = sample_bernoulli(photos, 0.15) * sample_uniform(photos, 0, 1)
@@ -28,7 +28,7 @@ def apply_lens_blur(photos: Tensor) -> Tensor:
 
 
 def apply_jpeg_quantisation(photos: Tensor) -> Tensor:
-    index = torch.arange(JPEG_BLOCK_PX, device=photos.device)
+    index = torch.arange(JPEG_BLOCK_PX)
     basis = torch.cos((2 * index + 1) * index[:, None] * math.pi / (2 * JPEG_BLOCK_PX)) / 2
     basis[0] /= math.sqrt(2)
     transform = torch.kron(basis, basis)
