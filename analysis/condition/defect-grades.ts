@@ -43,7 +43,7 @@ export const DEFECT_GRADES: Record<PhotoStep, Partial<Record<Defect, DefectGrade
   sidewall: {
     bulge: [
       { minScore: 2.7, severity: 'severe', summary: BULGE },
-      { minScore: 1.9, severity: 'moderate', summary: POSSIBLE_BULGE },
+      { minScore: 2.05, severity: 'moderate', summary: POSSIBLE_BULGE },
     ],
     cracked: [
       { minScore: 4.8, severity: 'severe', summary: BAD_CRACKS },
