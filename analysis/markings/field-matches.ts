@@ -27,6 +27,10 @@ const MAX_LOAD_SPEED_FRAMES = 56;
 const ISOLATED_LOAD_SPEED_COST = 2.5;
 const OVAL_DATE_COST = 1;
 const TIN_GROUP_LENGTH = 4;
+/** Digits that follow directly, or a four-digit group within the length of a TIN. */
+const LATER_DATE_PATTERN = /^[ <>]*\d{3}|^.{0,9}[ <]\d{4}\b/;
+/** Some manufacturers mould a three-letter group and the date together, as in "JAF1219". */
+const OVAL_CODE_GROUP_PATTERN = /<[A-FHJ-NPRT-Y]{3}$/;
 
 function getTextBefore(frames: FrameCosts[], match: LexiconMatch): string {
   return decodeBestPath(frames.slice(0, match.startFrame));
@@ -55,7 +59,7 @@ function replaceExcludedTinLetters(text: string): string {
 /** A date counts only as the last group of a TIN, which is recognised by "DOT" or by its oval. */
 function computeDateContextCost(frames: FrameCosts[], match: LexiconMatch, dot?: LexiconMatch) {
   const textAfter = getTextAfter(frames, match);
-  if (/^[ <>]*\d{3}/.test(textAfter)) return Infinity;
+  if (LATER_DATE_PATTERN.test(textAfter)) return Infinity;
 
   if (dot && dot.endFrame <= match.startFrame) {
     const symbols = replaceExcludedTinLetters(getTextAfter(frames.slice(0, match.startFrame), dot));
@@ -63,6 +67,10 @@ function computeDateContextCost(frames: FrameCosts[], match: LexiconMatch, dot?:
     if (findDotDate(tin, new Date()).status !== 'missing') return dot.cost / 2;
   }
   const textBefore = getTextBefore(frames, match);
+  // This form has no gap before its date, so the search's cost for that is cancelled.
+  if (OVAL_CODE_GROUP_PATTERN.test(textBefore) && /^ ?(>|$)/.test(textAfter)) {
+    return OVAL_DATE_COST - PARTIAL_DATE_COST;
+  }
   const isInOval = /<[0-9A-Z ]*$/.test(textBefore) && /^ ?>/.test(textAfter);
   const precedingSymbols = textBefore.replace(/.*DOT|[ <>]/g, '').slice(-8);
   // Directly after "DOT" and one group, four digits can be the manufacturer's code.

@@ -36,7 +36,10 @@ const BEAM_WIDTH = 16;
 const MAX_MATCH_COUNT = 12;
 const HOMOGLYPH_COST = 0.5;
 const BOUNDARY_CLASSES = [...' <>()'].map(getSymbolClass);
-const HOMOGLYPH_CLASSES = ['0O', 'O0', '1I', 'I1'].map((pair) => [...pair].map(getSymbolClass));
+// Each pair is a symbol and another that it can be recognised as.
+const HOMOGLYPH_CLASSES = ['0O', 'O0', '1I', 'I1', 'Q0', 'QO'].map((pair) =>
+  [...pair].map(getSymbolClass),
+);
 
 export function buildLexicon(entries: LexiconEntry[]): Lexicon {
   const root: Lexicon = { symbolClass: BLANK_CLASS, children: [] };
@@ -62,7 +65,7 @@ function getCost(frame: FrameCosts, symbolClass: number): number {
 function mergeHomoglyphs(frame: FrameCosts): FrameCosts {
   const merged = frame.slice();
   for (const [target = 0, source = 0] of HOMOGLYPH_CLASSES) {
-    merged[target] = Math.min(getCost(frame, target), getCost(frame, source) + HOMOGLYPH_COST);
+    merged[target] = Math.min(getCost(merged, target), getCost(frame, source) + HOMOGLYPH_COST);
   }
   return merged;
 }

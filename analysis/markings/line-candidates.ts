@@ -12,13 +12,14 @@ export interface Candidate {
   region: Region;
 }
 
-export type LineCandidates = Record<MarkingField, Candidate[]>;
+export type LineCandidates = Partial<Record<MarkingField, Candidate[]>>;
 
 const MAX_CANDIDATES_PER_FIELD = 8;
 
 /** Averages the readings of one line. A reading that lacks a value counts as `MAX_MATCH_COST`. */
 export function combineReadings(
   readings: LineReading[],
+  fields: readonly MarkingField[],
   locateColumns: (columns: LinePoint[]) => Region,
 ): LineCandidates {
   function listCandidates(field: MarkingField): Candidate[] {
@@ -39,10 +40,5 @@ export function combineReadings(
       .map(([value, { cost, columns }]) => ({ value, cost, region: locateColumns(columns) }));
   }
 
-  return {
-    brand: listCandidates('brand'),
-    sizeCode: listCandidates('sizeCode'),
-    loadSpeed: listCandidates('loadSpeed'),
-    dotWeekYear: listCandidates('dotWeekYear'),
-  };
+  return Object.fromEntries(fields.map((field) => [field, listCandidates(field)]));
 }

@@ -18,9 +18,9 @@ export interface LineCrop {
   columns: LinePoint[];
 }
 
-const MARGIN_CHARACTERS = 2;
+export const MARGIN_CHARACTERS = 2;
 const WIDTH_MULTIPLE_PX = 8;
-const MAX_WIDTH_PX = 1024;
+const MAX_WIDTH_PX = 2048;
 
 function interpolateLinePoint(start: LinePoint, end: LinePoint, fraction: number): LinePoint {
   const interpolate = (first: number, second: number) => first + (second - first) * fraction;

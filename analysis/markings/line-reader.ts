@@ -1,16 +1,14 @@
-import { MARKING_FIELDS, type MarkingField } from '@treadlight/domain/analysis';
-
 import type { InferenceOptions } from '../model-session';
-import { countConfidentFrames } from './ctc-frames';
+import { countConfidentFrames, decodeBestPath } from './ctc-frames';
 import { type FieldMatches, findFieldMatches } from './field-matches';
-import { buildImagePyramid, type ImagePyramid } from './image-pyramid';
+import type { ImagePyramid } from './image-pyramid';
 import { cropLine, type CropVariant } from './line-crop';
 import { createTextDetector, type LinePoint } from './text-detector';
 import { createTextRecogniser } from './text-recogniser';
-import type { TextSurface } from './text-surface';
 import { reversePoints, type TextLine, traceTextLines } from './trace-lines';
 
 export interface LineReading {
+  text: string;
   confidentFrameCount: number;
   matches: FieldMatches;
   /** The surface position of each pixel column of the crop that was read. */
@@ -22,28 +20,16 @@ interface LineSource {
   isWholeSidewall: boolean;
 }
 
-interface OrientedLine {
-  points: LinePoint[];
-  reading: LineReading;
-}
-
 const MAX_STRIP_LINE_COUNT = 20;
 const MAX_CLOSE_UP_LINE_COUNT = 8;
 const MAX_UPRIGHT_COST = 2;
-const MAX_REREAD_COST = 7;
-const MAX_REREAD_LINE_COUNTS: Record<MarkingField, number> = {
-  brand: 1,
-  sizeCode: 1,
-  loadSpeed: 1,
-  dotWeekYear: 2,
-};
 const KEPT_READING_COUNT = 3;
 // Tune-split photos read best at about nine tenths of the detected cap height and pitch.
 const DEFAULT_VARIANT: CropVariant = { heightScale: 0.88, pitchScale: 0.87, verticalShift: 0 };
 const REREAD_VARIANTS: CropVariant[] = [
+  DEFAULT_VARIANT,
   { heightScale: 1, pitchScale: 1, verticalShift: 0 },
   { heightScale: 0.78, pitchScale: 1, verticalShift: 0 },
-  { heightScale: 0.9, pitchScale: 0.72, verticalShift: 0 },
   { heightScale: 1.05, pitchScale: 0.85, verticalShift: 0.06 },
   { heightScale: 0.9, pitchScale: 1.15, verticalShift: -0.06 },
 ];
@@ -58,20 +44,10 @@ function computePriority(line: TextLine): number {
   );
 }
 
-function getLowestCost({ matches }: LineReading, fields: readonly MarkingField[]): number {
-  return Math.min(...fields.flatMap((field) => matches[field].map((match) => match.cost)));
-}
-
-/** Returns the lines with the cheapest candidates of each field, which bounds the time per photo. */
-function selectLinesToReread(lines: OrientedLine[], fields: MarkingField[]): Set<OrientedLine> {
-  const selectedLines = fields.flatMap((field) => {
-    const getCost = ({ reading }: OrientedLine) => getLowestCost(reading, [field]);
-    return lines
-      .filter((line) => getCost(line) <= MAX_REREAD_COST)
-      .sort((first, second) => getCost(first) - getCost(second))
-      .slice(0, MAX_REREAD_LINE_COUNTS[field]);
-  });
-  return new Set(selectedLines);
+function isUpright({ matches }: LineReading): boolean {
+  return Object.values(matches)
+    .flat()
+    .some((match) => match.cost <= MAX_UPRIGHT_COST);
 }
 
 export async function createLineReader(options: InferenceOptions) {
@@ -82,6 +58,7 @@ export async function createLineReader(options: InferenceOptions) {
     const crop = cropLine(source.pyramid, points, variant);
     const frames = await recogniseCrop(crop);
     return {
+      text: decodeBestPath(frames),
       confidentFrameCount: countConfidentFrames(frames),
       matches: findFieldMatches(frames, source.isWholeSidewall),
       columns: crop.columns,
@@ -89,43 +66,34 @@ export async function createLineReader(options: InferenceOptions) {
   }
 
   /** Reads the line the other way up as well, and keeps the more legible orientation. */
-  async function orientLine(source: LineSource, points: LinePoint[]) {
+  async function readUprightLine(source: LineSource, points: LinePoint[]): Promise<LineReading> {
     const reading = await readLine(source, points, DEFAULT_VARIANT);
-    if (source.isWholeSidewall || getLowestCost(reading, MARKING_FIELDS) <= MAX_UPRIGHT_COST)
-      return { points, reading };
+    if (source.isWholeSidewall || isUpright(reading)) return reading;
 
-    const reversedPoints = reversePoints(points);
-    const reversedReading = await readLine(source, reversedPoints, DEFAULT_VARIANT);
+    const reversedReading = await readLine(source, reversePoints(points), DEFAULT_VARIANT);
     return reversedReading.confidentFrameCount > reading.confidentFrameCount
-      ? { points: reversedPoints, reading: reversedReading }
-      : { points, reading };
+      ? reversedReading
+      : reading;
   }
 
-  /** Returns the most legible readings of each line of `surface` that may hold one of `fields`. */
-  async function readLines(
-    { image, isWholeSidewall }: TextSurface,
-    fields: MarkingField[],
-  ): Promise<LineReading[][]> {
-    const pyramid = await buildImagePyramid(image);
-    const lines = traceTextLines(await detectTextPoints(pyramid))
+  /** Reads once each of the lines that most resemble markings, in that order. */
+  async function readLines(source: LineSource): Promise<LineReading[]> {
+    const lines = traceTextLines(await detectTextPoints(source.pyramid))
       .sort((first, second) => computePriority(second) - computePriority(first))
-      .slice(0, isWholeSidewall ? MAX_STRIP_LINE_COUNT : MAX_CLOSE_UP_LINE_COUNT);
+      .slice(0, source.isWholeSidewall ? MAX_STRIP_LINE_COUNT : MAX_CLOSE_UP_LINE_COUNT);
 
-    const source = { pyramid, isWholeSidewall };
-    const orientedLines: OrientedLine[] = [];
-    for (const line of lines) orientedLines.push(await orientLine(source, line.points));
-
-    const readingsByLine: LineReading[][] = [];
-    for (const { points, reading } of selectLinesToReread(orientedLines, fields)) {
-      const readings = [reading];
-      for (const variant of REREAD_VARIANTS) {
-        readings.push(await readLine(source, points, variant));
-      }
-      readings.sort((first, second) => second.confidentFrameCount - first.confidentFrameCount);
-      readingsByLine.push(readings.slice(0, KEPT_READING_COUNT));
-    }
-    return readingsByLine;
+    const readings: LineReading[] = [];
+    for (const line of lines) readings.push(await readUprightLine(source, line.points));
+    return readings;
   }
 
-  return { readLines };
+  /** Reads the upright text along `points` at several crop settings, and keeps the most legible. */
+  async function rereadLine(source: LineSource, points: LinePoint[]): Promise<LineReading[]> {
+    const readings: LineReading[] = [];
+    for (const variant of REREAD_VARIANTS) readings.push(await readLine(source, points, variant));
+    readings.sort((first, second) => second.confidentFrameCount - first.confidentFrameCount);
+    return readings.slice(0, KEPT_READING_COUNT);
+  }
+
+  return { readLines, rereadLine };
 }

@@ -19,9 +19,9 @@ export type SelectedValues = Record<MarkingField, SelectedValue | null>;
  */
 const THRESHOLDS: Record<MarkingField, { absenceCost: number; minLogOdds: number }> = {
   brand: { absenceCost: 8, minLogOdds: 2.4 },
-  sizeCode: { absenceCost: 8, minLogOdds: 2.4 },
-  loadSpeed: { absenceCost: 6, minLogOdds: 2.9 },
-  dotWeekYear: { absenceCost: 7, minLogOdds: 3 },
+  sizeCode: { absenceCost: 8, minLogOdds: 1.8 },
+  loadSpeed: { absenceCost: 6, minLogOdds: 2.5 },
+  dotWeekYear: { absenceCost: 7, minLogOdds: 2.6 },
 };
 
 /** Sizes that differ only in their letters, such as 205/55R16 and P205/55ZR16, do not compete. */
@@ -47,7 +47,7 @@ function computeVotes(candidates: Candidate[], field: MarkingField) {
 }
 
 function selectValue(lines: LineCandidates[], field: MarkingField): SelectedValue | null {
-  const votes = lines.flatMap((line) => computeVotes(line[field], field));
+  const votes = lines.flatMap((line) => computeVotes(line[field] ?? [], field));
   const [best] = votes.sort((first, second) => second.odds - first.odds);
   if (!best) return null;
 
@@ -62,7 +62,7 @@ function selectValue(lines: LineCandidates[], field: MarkingField): SelectedValu
 
 function addLoadSpeedPrior(line: LineCandidates, sizeCode = ''): LineCandidates {
   const size = findTyreSize(sizeCode)?.size;
-  const loadSpeed = line.loadSpeed.map((candidate) => {
+  const loadSpeed = line.loadSpeed?.map((candidate) => {
     const match = parseLeadingLoadSpeed(candidate.value);
     const priorCost = match ? computeLoadSpeedPriorCost(match.loadSpeed, size) : Infinity;
     return { ...candidate, cost: candidate.cost + priorCost };

@@ -1,4 +1,4 @@
-import { findingSchema } from '@treadlight/domain/analysis';
+import { findingSchema, MARKING_FIELDS } from '@treadlight/domain/analysis';
 import { describe, expect, it } from 'vitest';
 
 import { findFieldMatches } from '@/analysis/markings/field-matches';
@@ -14,6 +14,7 @@ function interpretLines(...lines) {
   const candidates = lines.map((line) =>
     combineReadings(
       [{ matches: findFieldMatches(buildFrames(line), true), columns: [] }],
+      MARKING_FIELDS,
       () => REGION,
     ),
   );
@@ -76,6 +77,10 @@ describe('recognised load and speed', () => {
     expect(interpretLines('205/55R16 96V').markings.loadSpeed).toBe('96V');
   });
 
+  it('reads a speed symbol Q that is recognised as a zero', () => {
+    expect(interpretLines('175/70R13 820 M+S').markings.loadSpeed).toBe('82Q');
+  });
+
   it('is blank when the size cannot carry that load', () => {
     expect(interpretLines('205/55R16 61V').markings.loadSpeed).toBeNull();
   });
@@ -94,6 +99,8 @@ describe('recognised date', () => {
     ['DOT 1VR 1OOWNM <3724>', '3724'],
     ['7R 08NX <2319>', '2319'],
     ['08NX <2319>', '2319'],
+    ['DOT 1X3 <3101> 4L 2122', '2122'],
+    ['<JAF1219>', '1219'],
     ['DOT U2LL 1023 4419', '4419'],
   ])('reads %s', (line, expected) => {
     expect(interpretLines(line).markings.dotWeekYear).toBe(expected);
@@ -109,6 +116,10 @@ describe('recognised date', () => {
     'DOT U2LL <1023>',
     'E2 024567 S1WR1 <0224420>',
     '<2319>',
+    '<HP2000>',
+    '08NX 2319',
+    '<JAF121905>',
+    '<MAX1521 LBS>',
   ])('is not found in %s', (line) => {
     expect(interpretLines(line).markings.dotWeekYear).toBeNull();
   });
