@@ -12,6 +12,7 @@ import { decodeCursor, encodeCursor } from './page-cursor';
 import { serialiseInspection } from './serialise-inspection';
 
 const PAGE_SIZE = 20;
+const OMITTED_KEY_COLUMNS = { userId: false, inspectionId: false } as const;
 const NEWEST_FIRST = [desc(inspections.capturedAt), desc(inspections.id)];
 
 /** Returns matching inspections newest first. Call `loadEntitlement` first, to apply due timeouts. */
@@ -22,7 +23,11 @@ export async function findInspections(
   const rows = await transaction.query.inspections.findMany({
     where: condition,
     orderBy: NEWEST_FIRST,
-    with: { findings: true, photos: true, markings: true },
+    with: {
+      findings: { columns: OMITTED_KEY_COLUMNS },
+      photos: { columns: { ...OMITTED_KEY_COLUMNS, storageId: false } },
+      markings: { columns: OMITTED_KEY_COLUMNS },
+    },
   });
   const now = new Date();
   return rows.map((row) => serialiseInspection(row, now));

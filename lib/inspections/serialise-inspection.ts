@@ -8,10 +8,12 @@ import type { InspectionRow } from '../db/schema/inspections';
 import type { PhotoRow } from '../db/schema/photos';
 import type { TyreMarkingsRow } from '../db/schema/tyre-markings';
 
+type ChildRow<Row> = Omit<Row, 'userId' | 'inspectionId' | 'storageId'>;
+
 interface InspectionWithRelations extends InspectionRow {
-  findings: FindingRow[];
-  photos: PhotoRow[];
-  markings: TyreMarkingsRow | null;
+  findings: ChildRow<FindingRow>[];
+  photos: ChildRow<PhotoRow>[];
+  markings: ChildRow<TyreMarkingsRow> | null;
 }
 
 /** Computes age and rating at `now`, because a tyre can pass the age limit after its inspection. */
@@ -37,7 +39,7 @@ export function serialiseInspection(row: InspectionWithRelations, now: Date): In
   };
 }
 
-function serialiseFindings(rows: FindingRow[]): Inspection['findings'] {
+function serialiseFindings(rows: ChildRow<FindingRow>[]): Inspection['findings'] {
   return rows
     .toSorted((left, right) => FINDING_AREAS.indexOf(left.area) - FINDING_AREAS.indexOf(right.area))
     .map(({ id, area, severity, summary, confidence, region }) => ({
@@ -50,7 +52,7 @@ function serialiseFindings(rows: FindingRow[]): Inspection['findings'] {
     }));
 }
 
-function serialisePhotos(rows: PhotoRow[]): Photo[] {
+function serialisePhotos(rows: ChildRow<PhotoRow>[]): Photo[] {
   return rows
     .toSorted((left, right) => PHOTO_STEPS.indexOf(left.step) - PHOTO_STEPS.indexOf(right.step))
     .map(({ id, step, width, height }) => ({
@@ -65,7 +67,7 @@ function serialisePhotos(rows: PhotoRow[]): Photo[] {
 
 /** A typed value overrides the detected one. */
 export function resolveMarkingValues(
-  row: Omit<TyreMarkingsRow, 'userId' | 'regions'>,
+  row: Omit<ChildRow<TyreMarkingsRow>, 'regions'>,
 ): MarkingValues {
   return {
     brand: row.typedBrand ?? row.brand,
@@ -75,7 +77,7 @@ export function resolveMarkingValues(
   };
 }
 
-function serialiseMarkings(row: TyreMarkingsRow, now: Date): TyreMarkings {
+function serialiseMarkings(row: ChildRow<TyreMarkingsRow>, now: Date): TyreMarkings {
   const values = resolveMarkingValues(row);
   return {
     ...values,

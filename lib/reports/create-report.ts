@@ -1,5 +1,6 @@
 import type { Inspection } from '@treadlight/domain/inspection';
 import type { ReportQuery } from '@treadlight/domain/report';
+import { wasFittedAt } from '@treadlight/domain/tyres/fitment';
 
 import type { UserContext } from '../context';
 import type { Transaction } from '../db/database';
@@ -47,7 +48,11 @@ async function loadReportRecords(
 ): Promise<ReportRecords> {
   const { plan } = await loadEntitlement(transaction);
   const vehicle = await loadVehicle(transaction, vehicleId);
-  const vehicleTyres = await loadVehicleTyres(transaction, vehicleId);
+  const vehicleTyres = await loadVehicleTyres(transaction, vehicleId, (tyre) =>
+    inspection
+      ? wasFittedAt(tyre, inspection.position, inspection.capturedAt)
+      : tyre.position !== null,
+  );
   return { vehicle, vehicleTyres, plan, inspection };
 }
 

@@ -1,7 +1,7 @@
 import type { Inspection } from '@treadlight/domain/inspection';
 import type { Page } from '@treadlight/domain/page';
 import { buildVehicleTyres } from '@treadlight/domain/tyres/build-vehicle-tyres';
-import { replayChanges, type Fitment } from '@treadlight/domain/tyres/fitment';
+import { replayChanges, type Fitment, type TyreTimeline } from '@treadlight/domain/tyres/fitment';
 import type { VehicleTyres } from '@treadlight/domain/tyres/tyre';
 import { and, eq, gte, lt, or, type SQL } from 'drizzle-orm';
 
@@ -25,13 +25,17 @@ interface TyreHistoryQuery {
 export async function loadVehicleTyres(
   transaction: Transaction,
   vehicleId: string,
+  shouldIncludeTyre: (tyre: TyreTimeline) => boolean = () => true,
 ): Promise<VehicleTyres> {
   const records = await loadTyreRecords(transaction, vehicleId);
   const { timelines } = replayChanges(vehicleId, records.changes);
-  const vehicleTimelines = timelines.map((timeline) => ({ ...timeline, vehicleId }));
+  const vehicleTimelines = timelines
+    .filter(shouldIncludeTyre)
+    .map((timeline) => ({ ...timeline, vehicleId }));
   const statusInspections = await findStatusInspections(transaction, vehicleTimelines);
   const recentMarkings = await findRecentMarkings(transaction, vehicleTimelines);
-  return buildVehicleTyres(vehicleId, records, statusInspections, recentMarkings);
+  const vehicleTyres = buildVehicleTyres(vehicleId, records, statusInspections, recentMarkings);
+  return { ...vehicleTyres, tyres: vehicleTyres.tyres.filter(shouldIncludeTyre) };
 }
 
 export function getVehicleTyres(context: UserDatabase, vehicleId: string): Promise<VehicleTyres> {
@@ -52,8 +56,7 @@ export function listTyreInspections(
     const timeline = timelines.find(({ id }) => id === tyreId);
     if (!timeline) throw createNotFoundError('tyre');
 
-    const condition = or(...timeline.fitments.map(buildFitmentCondition));
-    return loadInspectionPage(transaction, { vehicleId, cursor }, condition);
+    return loadInspectionPage(transaction, { vehicleId, cursor }, buildTyreCondition(timeline));
   });
 }
 
@@ -62,9 +65,18 @@ async function assertVehicleExists(transaction: Transaction, vehicleId: string):
   await loadVehicleAccess(transaction, vehicleId, plan);
 }
 
+function buildTyreCondition({ fitments }: TyreTimeline): SQL | undefined {
+  // The fitments imply this period, but PostgreSQL cannot bound an index scan with their OR.
+  const servicePeriod = buildPeriodCondition(fitments.at(0)?.startsAt, fitments.at(-1)?.endsAt);
+  return and(servicePeriod, or(...fitments.map(buildFitmentCondition)));
+}
+
 function buildFitmentCondition({ position, startsAt, endsAt }: Fitment): SQL | undefined {
+  return and(eq(inspections.position, position), buildPeriodCondition(startsAt, endsAt));
+}
+
+function buildPeriodCondition(startsAt?: string | null, endsAt?: string | null): SQL | undefined {
   return and(
-    eq(inspections.position, position),
     startsAt ? gte(inspections.capturedAt, new Date(startsAt)) : undefined,
     endsAt ? lt(inspections.capturedAt, new Date(endsAt)) : undefined,
   );

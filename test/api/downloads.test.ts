@@ -92,6 +92,16 @@ describe('GET /inspections/:id/report', () => {
     expect(await countReportImages(id)).toBe(3);
   });
 
+  it('reports on a tyre that has been replaced', async () => {
+    const { id } = await user.completeInspection(vehicleId, { capturedAt: '2026-03-01T12:00:00Z' });
+    const operation = { kind: 'replacement', positions: ['FL'] };
+    getSuccessBody(await user.post(`/vehicles/${vehicleId}/tyre-changes`, { operation }));
+
+    const [page] = await extractPdfPages((await user.get(`/inspections/${id}/report`)).body);
+
+    expect(page).toContain('This tyre is off the car');
+  });
+
   it('responds with 409 for an inspection without a result', async () => {
     backend.analyser.setOutcome('unusable_tread');
     const { id } = await user.completeInspection(vehicleId);
