@@ -2,14 +2,13 @@ import { describe, expect } from 'vitest';
 
 import { buildForm } from '@/dev/api-client';
 
+import { FILES_PER_INSPECTION } from '../support/test-backend';
 import { MINIMAL_JPEG } from '../support/test-photos';
 import { expectNoOrphanedFiles } from './assertions';
 import { createFailedInspection, startPausedAnalysis } from './backend-state';
 import { createBackendTest, waitForEmptyQueue } from './fixtures';
 
 const test = createBackendTest();
-
-const FILES_PER_INSPECTION = 9;
 
 describe.each([
   ['an inspection', (inspection) => `/inspections/${inspection.id}`],

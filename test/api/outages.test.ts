@@ -9,7 +9,7 @@ import { startMailInbox } from '@/dev/mail-inbox';
 import { withUserTransaction } from '@/lib/db/transaction';
 
 import { startApiProcess } from '../support/server-process';
-import type { TestBackend } from '../support/test-backend';
+import { FILES_PER_INSPECTION, type TestBackend } from '../support/test-backend';
 import { buildSubmissionForm, createTestEmail, type TestUser } from '../support/test-user';
 import { waitUntil } from '../support/wait-until';
 import { expectNoOrphanedFiles, expectProblem } from './assertions';
@@ -150,7 +150,9 @@ describe('an API process that has stored the files of a submission', () => {
         const submission = client
           .post('/inspections', buildSubmissionForm(vehicleId))
           .catch(() => null);
-        await waitUntil(async () => (await listOrphanedFiles(backend)).length === 6);
+        await waitUntil(
+          async () => (await listOrphanedFiles(backend)).length === FILES_PER_INSPECTION,
+        );
         const exit = api.stop(signal);
         await waitUntil(() =>
           client.get('/health').then(
@@ -176,7 +178,7 @@ describe('an API process that has stored the files of a submission', () => {
 
   test('leaves no file beyond the grace period on SIGKILL', async ({ backend, user, vehicle }) => {
     await signalDuringSubmission(backend, user, vehicle.id, 'SIGKILL');
-    expect(await listOrphanedFiles(backend)).toHaveLength(6);
+    expect(await listOrphanedFiles(backend)).toHaveLength(FILES_PER_INSPECTION);
     await backend.database.query('update photo_tombstones set delete_after = now()');
     await expectNoOrphanedFiles(backend);
   });

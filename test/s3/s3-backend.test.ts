@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, expect, test } from 'vitest';
 
 import { splitLogLines } from '../support/log-lines';
-import { startTestBackend, type TestBackend } from '../support/test-backend';
+import { FILES_PER_INSPECTION, startTestBackend, type TestBackend } from '../support/test-backend';
 import { createTestBucket } from './test-bucket';
 
 let bucket: Awaited<ReturnType<typeof createTestBucket>>;
@@ -31,7 +31,7 @@ test('the worker analyses the same object that the API serves', async () => {
 
 test('deleting an account empties the bucket', async () => {
   const { user } = await createUserWithInspection();
-  expect(await bucket.listKeys()).toHaveLength(6);
+  expect(await bucket.listKeys()).toHaveLength(FILES_PER_INSPECTION);
   await user.delete('/me');
   await expect.poll(bucket.listKeys, { timeout: 20_000 }).toEqual([]);
 });
