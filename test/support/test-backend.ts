@@ -3,13 +3,10 @@ import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { PHOTO_STEPS } from '@treadlight/domain/analysis';
-
 import { createApiClient, getSuccessBody } from '@/dev/api-client';
 import { startMailInbox } from '@/dev/mail-inbox';
 import { startSandboxStore } from '@/dev/sandbox-store';
 import { startWorker } from '@/lib/jobs/worker';
-import { PHOTO_VARIANTS } from '@/lib/photos/photo-store';
 import { parseWorkerSettings } from '@/lib/settings/settings';
 
 import { createStubAnalyser } from '../stand-ins/stub-analyser';
@@ -17,7 +14,8 @@ import { startApiProcess, type ProcessSettings } from './server-process';
 import { createTestDatabase } from './test-database';
 import { signIn } from './test-user';
 
-export const FILES_PER_INSPECTION = PHOTO_STEPS.length * PHOTO_VARIANTS.length;
+/** Three photos, each in three variants. */
+export const FILES_PER_INSPECTION = 9;
 
 const UNLIMITED = '1000000';
 

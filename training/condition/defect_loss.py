@@ -25,7 +25,7 @@ def compute_bag_loss(logits: Tensor, is_member: Tensor, target: float) -> Tensor
 
 
 def compute_defect_loss(logits: Tensor, labels: Tensor) -> Tensor:
-    logits, labels = logits.float().flatten(2), labels.flatten(2)
+    logits, labels = logits.flatten(2), labels.flatten(2)
     positive_loss = compute_bag_loss(logits, labels == POSITIVE, POSITIVE_TARGET)
     negative_loss = compute_bag_loss(logits, labels == NEGATIVE, NEGATIVE_TARGET)
     return 1.5 * positive_loss + negative_loss

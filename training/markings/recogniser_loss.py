@@ -13,7 +13,7 @@ MEAN_LABEL_LENGTH = 10
 
 def compute_recogniser_loss(logits: Tensor, labels: Tensor, positions: Tensor) -> Tensor:
     """`positions` holds the rows of `Sample.positions` for the rendered crops, which come first."""
-    log_probabilities = logits.float().log_softmax(2).transpose(0, 1)
+    log_probabilities = logits.log_softmax(2).transpose(0, 1)
     frame_count, crop_count, _ = log_probabilities.shape
     ctc_loss = functional.ctc_loss(
         log_probabilities,

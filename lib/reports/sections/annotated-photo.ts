@@ -4,6 +4,7 @@ import type { Inspection, Photo } from '@treadlight/domain/inspection';
 import { SEVERITY_TONES } from '@treadlight/domain/status-tones';
 
 import type { Block } from '../layout/blocks';
+import { fillRectangle } from '../layout/drawing';
 import { colors, tones } from '../layout/theme';
 
 interface Outline {
@@ -26,7 +27,7 @@ export function createAnnotatedPhoto(inspection: Inspection, photo: Photo, image
         const frame = { x: left, y: top - frameHeight, width: frameWidth, height: frameHeight };
         const x = frame.x + (frameWidth - width) / 2;
         const y = frame.y + (frameHeight - height) / 2;
-        page.drawRectangle({ ...frame, color: colors.surface });
+        fillRectangle(page, { ...frame, color: colors.surface });
         page.drawImage(image, { x, y, width, height });
         for (const { region, color, thickness } of listOutlines(inspection, photo)) {
           const box = {
