@@ -10,7 +10,7 @@ import {
 } from './marking-comparison';
 import type { Tyre, VehicleTyres } from './tyre';
 import type { TyreChange } from './tyre-change';
-import { computeTyreStatus, findWarningConfirmation, selectTyreInspections } from './tyre-status';
+import { computeTyreStatus, findWarningConfirmation, groupInspectionsByTyre } from './tyre-status';
 
 /** Everything that is stored about one vehicle's tyres, apart from inspections. */
 export interface TyreRecords extends ManualRecords {
@@ -36,13 +36,14 @@ export function buildVehicleTyres(
   doneInspections: readonly InspectionMarkings[] = inspections.filter(isDone),
 ): VehicleTyres {
   const { confirmations } = records;
+  const { timelines } = replayChanges(vehicleId, records.changes);
+  const inspectionsByTyreId = groupInspectionsByTyre(timelines, inspections);
+  const doneInspectionsByTyreId = groupInspectionsByTyre(timelines, doneInspections);
 
   function buildTyre(timeline: TyreTimeline): Tyre {
-    const tyreInspections = selectTyreInspections(timeline, inspections);
-    const markingWindow = selectTyreInspections(timeline, doneInspections).slice(
-      0,
-      MARKING_WINDOW_SIZE,
-    );
+    const tyreInspections = inspectionsByTyreId.get(timeline.id) ?? [];
+    const markingWindow =
+      doneInspectionsByTyreId.get(timeline.id)?.slice(0, MARKING_WINDOW_SIZE) ?? [];
     return {
       ...timeline,
       ...computeTyreStatus(tyreInspections, confirmations),
@@ -54,7 +55,7 @@ export function buildVehicleTyres(
     };
   }
 
-  const tyres = replayChanges(vehicleId, records.changes).timelines.map(buildTyre);
+  const tyres = timelines.map(buildTyre);
   const changes = sortChanges(records.changes);
   return applyManualRecords({ vehicleId, tyres, changes, spare: null }, records);
 }

@@ -67,12 +67,7 @@ export function wasFittedAt(
   );
 }
 
-/** Returns null if the tyre was off the vehicle at `time`. */
-export function getPositionAt(tyre: Pick<TyreTimeline, 'fitments'>, time: string): Position | null {
-  return tyre.fitments.find((fitment) => containsTime(fitment, time))?.position ?? null;
-}
-
-function containsTime({ startsAt, endsAt }: Fitment, time: string): boolean {
+export function containsTime({ startsAt, endsAt }: Fitment, time: string): boolean {
   const hasStarted = startsAt === null || compareTimes(startsAt, time) <= 0;
   return hasStarted && (endsAt === null || compareTimes(time, endsAt) < 0);
 }

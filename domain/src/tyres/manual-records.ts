@@ -1,11 +1,13 @@
+import { POSITIONS, type Position } from '../position';
 import {
   CHECKLIST_ITEMS,
   type Checklist,
   type ChecklistAnswer,
+  type ChecklistItem,
   type ChecklistResult,
 } from './checklist';
 import type { DepthReading } from './depth-reading';
-import { getPositionAt, wasFittedAt } from './fitment';
+import { groupByTyre } from './group-by-tyre';
 import { compareTimes } from './record-time';
 import type { Tyre, VehicleTyres } from './tyre';
 
@@ -13,6 +15,12 @@ import type { Tyre, VehicleTyres } from './tyre';
 export interface ManualRecords {
   depthReadings: readonly DepthReading[];
   checklists: readonly Checklist[];
+}
+
+interface PositionAnswers {
+  position: Position;
+  checkedAt: string;
+  itemAnswers: Partial<Record<ChecklistItem, ChecklistAnswer>>;
 }
 
 /** Assigns each record to the tyre that was fitted at its position and time. Idempotent. */
@@ -23,10 +31,20 @@ export function applyManualRecords(
   const checklists = [...records.checklists].sort((first, second) =>
     compareTimes(first.createdAt, second.createdAt),
   );
+  const readingsByTyreId = groupByTyre(
+    vehicleTyres.tyres,
+    records.depthReadings,
+    ({ measuredAt }) => measuredAt,
+  );
+  const answersByTyreId = groupByTyre(
+    vehicleTyres.tyres,
+    checklists.flatMap(listPositionAnswers),
+    ({ checkedAt }) => checkedAt,
+  );
   const tyres = vehicleTyres.tyres.map((tyre) => ({
     ...tyre,
-    depthReadings: mergeDepthReadings(tyre, records.depthReadings),
-    checklist: mergeChecklists(tyre, checklists),
+    depthReadings: mergeDepthReadings(tyre, readingsByTyreId.get(tyre.id) ?? []),
+    checklist: mergeChecklists(tyre, answersByTyreId.get(tyre.id) ?? []),
   }));
 
   let { spare } = vehicleTyres;
@@ -36,11 +54,16 @@ export function applyManualRecords(
   return { ...vehicleTyres, tyres, spare };
 }
 
+function listPositionAnswers({ answers, checkedAt }: Checklist): PositionAnswers[] {
+  return POSITIONS.flatMap((position) => {
+    const itemAnswers = answers.positions[position];
+    return itemAnswers ? [{ position, checkedAt, itemAnswers }] : [];
+  });
+}
+
 function mergeDepthReadings(tyre: Tyre, readings: readonly DepthReading[]): DepthReading[] {
   const knownIds = new Set(tyre.depthReadings.map((reading) => reading.id));
-  const addedReadings = readings.filter(
-    ({ id, position, measuredAt }) => !knownIds.has(id) && wasFittedAt(tyre, position, measuredAt),
-  );
+  const addedReadings = readings.filter(({ id }) => !knownIds.has(id));
   return [...tyre.depthReadings, ...addedReadings].sort(
     (first, second) =>
       compareTimes(first.measuredAt, second.measuredAt) ||
@@ -48,14 +71,11 @@ function mergeDepthReadings(tyre: Tyre, readings: readonly DepthReading[]): Dept
   );
 }
 
-function mergeChecklists(tyre: Tyre, checklists: readonly Checklist[]): Tyre['checklist'] {
+function mergeChecklists(tyre: Tyre, answers: readonly PositionAnswers[]): Tyre['checklist'] {
   const results = { ...tyre.checklist };
-  for (const { answers, checkedAt } of checklists) {
-    const position = getPositionAt(tyre, checkedAt);
-    if (position === null) continue;
-
+  for (const { itemAnswers, checkedAt } of answers) {
     for (const item of CHECKLIST_ITEMS) {
-      const answer = answers.positions[position]?.[item];
+      const answer = itemAnswers[item];
       if (answer) results[item] = selectNewerResult(results[item] ?? null, answer, checkedAt);
     }
   }

@@ -60,6 +60,7 @@ export function listMarkingDifferences(
     const currentValue = current[field];
     if (previousValue === null || currentValue === null) return [];
     const isEqual =
+      previousValue === currentValue ||
       getComparisonKey(field, previousValue) === getComparisonKey(field, currentValue);
     return isEqual ? [] : [{ field, previousValue, currentValue }];
   });

@@ -1,19 +1,31 @@
 import type { Inspection } from '../inspection';
 import type { PositionStatus } from '../vehicle';
 import { findConfirmation, type Confirmation } from './confirmation';
-import { wasFittedAt, type TyreTimeline } from './fitment';
+import type { TyreTimeline } from './fitment';
+import { groupByTyre } from './group-by-tyre';
 import { compareTimes } from './record-time';
+import type { TyreId } from './tyre-id';
+
+type InspectionKey = Pick<Inspection, 'id' | 'position' | 'capturedAt'>;
+
+/** Groups a vehicle's `inspections` by tyre, each group newest first. */
+export function groupInspectionsByTyre<Item extends InspectionKey>(
+  tyres: readonly TyreTimeline[],
+  inspections: readonly Item[],
+): Map<TyreId, Item[]> {
+  const newestFirst = [...inspections].sort(
+    (first, second) =>
+      compareTimes(second.capturedAt, first.capturedAt) || second.id.localeCompare(first.id),
+  );
+  return groupByTyre(tyres, newestFirst, ({ capturedAt }) => capturedAt);
+}
 
 /** Selects one tyre's inspections, newest first, from `inspections` of its vehicle. */
-export function selectTyreInspections<
-  Item extends Pick<Inspection, 'id' | 'position' | 'capturedAt'>,
->(tyre: Pick<TyreTimeline, 'fitments'>, inspections: readonly Item[]): Item[] {
-  return inspections
-    .filter(({ position, capturedAt }) => wasFittedAt(tyre, position, capturedAt))
-    .sort(
-      (first, second) =>
-        compareTimes(second.capturedAt, first.capturedAt) || second.id.localeCompare(first.id),
-    );
+export function selectTyreInspections<Item extends InspectionKey>(
+  tyre: TyreTimeline,
+  inspections: readonly Item[],
+): Item[] {
+  return groupInspectionsByTyre([tyre], inspections).get(tyre.id) ?? [];
 }
 
 /** `tyreInspections` are newest first. Confirming the newest warning also resolves earlier ones. */

@@ -1,5 +1,6 @@
 import { POSITIONS } from '@treadlight/domain/position';
 import { replayChanges, wasFittedAt } from '@treadlight/domain/tyres/fitment';
+import { groupByTyre } from '@treadlight/domain/tyres/group-by-tyre';
 import { findTyreAt } from '@treadlight/domain/tyres/tyre';
 import { selectTyreInspections } from '@treadlight/domain/tyres/tyre-status';
 import fc from 'fast-check';
@@ -72,6 +73,25 @@ describe('any valid change log', () => {
         const { timelines } = replayChanges(VEHICLE_ID, changes);
 
         expect(timelines.filter((tyre) => wasFittedAt(tyre, position, time))).toHaveLength(1);
+      },
+    );
+    fc.assert(property, PARAMETERS);
+  });
+
+  it('groups records by tyre as a scan of every fitment does', () => {
+    const property = fc.property(
+      changeLogArbitrary,
+      inspectionsArbitrary,
+      (changes, inspections) => {
+        const { timelines } = replayChanges(VEHICLE_ID, changes);
+        const expectedGroups = timelines.map((tyre) => [
+          tyre.id,
+          inspections.filter(({ position, capturedAt }) => wasFittedAt(tyre, position, capturedAt)),
+        ]);
+
+        const groups = groupByTyre(timelines, inspections, ({ capturedAt }) => capturedAt);
+
+        expect([...groups]).toEqual(expectedGroups);
       },
     );
     fc.assert(property, PARAMETERS);
