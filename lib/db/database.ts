@@ -4,19 +4,11 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 
 import type { Logger } from '../logging/logger';
-import { findings } from './schema/findings';
-import { inspections } from './schema/inspections';
-import { photos } from './schema/photos';
-import * as relations from './schema/relations';
-import { tyreMarkings } from './schema/tyre-markings';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 
-export const DRIZZLE_CONFIG = {
-  casing: 'snake_case',
-  schema: { findings, inspections, photos, tyreMarkings, ...relations },
-} as const;
+export const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 
 // psql defaults to the operating-system user; pg reads $USER, which service managers may not set.
 pg.defaults.user ??= userInfo().username;
@@ -27,6 +19,8 @@ export function createDatabase(poolConfig: pg.PoolConfig, logger: Logger) {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    // Sends a transaction's concurrent queries without waiting for each result.
+    pipeline: true,
     ...poolConfig,
   });
   // Without both listeners a dropped connection is an uncaught exception.

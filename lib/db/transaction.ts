@@ -28,7 +28,10 @@ export async function withOwnerTransaction<Result>(
   }
 }
 
-/** Runs `runQueries` under the restricted role, which reads and writes only the rows of `userId`. */
+/**
+ * Runs `runQueries` under the restricted role, which reads and writes only the rows of `userId`.
+ * Each branch of a `Promise.all` inside it must be one query: a second could follow the rollback.
+ */
 export function withUserTransaction<Result>(
   { database, userId }: UserDatabase,
   runQueries: (transaction: Transaction) => Promise<Result>,

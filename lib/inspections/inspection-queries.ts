@@ -8,27 +8,22 @@ import { withUserTransaction, type UserDatabase } from '../db/transaction';
 import { loadEntitlement } from '../plans/entitlement';
 import { createNotFoundError } from '../problem-error';
 import { loadVehicleAccess } from '../vehicles/vehicle-access';
+import { selectInspectionRows } from './inspection-rows';
 import { decodeCursor, encodeCursor } from './page-cursor';
 import { serialiseInspection } from './serialise-inspection';
 
 const PAGE_SIZE = 20;
-const OMITTED_KEY_COLUMNS = { userId: false, inspectionId: false } as const;
 const NEWEST_FIRST = [desc(inspections.capturedAt), desc(inspections.id)];
 
-/** Returns matching inspections newest first. Call `loadEntitlement` first, to apply due timeouts. */
+/** Returns the inspections that match `condition`. Call `loadEntitlement` first, to apply due timeouts. */
 export async function findInspections(
   transaction: Transaction,
   condition: SQL | undefined,
+  sortOrder: SQL[] = [],
 ): Promise<Inspection[]> {
-  const rows = await transaction.query.inspections.findMany({
-    where: condition,
-    orderBy: NEWEST_FIRST,
-    with: {
-      findings: { columns: OMITTED_KEY_COLUMNS },
-      photos: { columns: { ...OMITTED_KEY_COLUMNS, storageId: false } },
-      markings: { columns: OMITTED_KEY_COLUMNS },
-    },
-  });
+  const rows = await selectInspectionRows(transaction)
+    .where(condition)
+    .orderBy(...sortOrder);
   const now = new Date();
   return rows.map((row) => serialiseInspection(row, now));
 }
@@ -76,14 +71,18 @@ export async function loadInspectionPage(
   query: InspectionQuery,
   extraCondition?: SQL,
 ): Promise<Page<Inspection>> {
-  // Limiting the ids first stops PostgreSQL from loading the relations of rows beyond the page.
+  // Limiting the ids first stops PostgreSQL from loading child rows beyond the page.
   const pageIds = transaction
     .select({ id: inspections.id })
     .from(inspections)
     .where(and(buildCondition(query), extraCondition))
     .orderBy(...NEWEST_FIRST)
     .limit(PAGE_SIZE + 1);
-  const matches = await findInspections(transaction, sql`${inspections.id} = any(array${pageIds})`);
+  const matches = await findInspections(
+    transaction,
+    sql`${inspections.id} = any(array${pageIds})`,
+    NEWEST_FIRST,
+  );
   const items = matches.slice(0, PAGE_SIZE);
   const lastItem = items.at(-1);
   const hasNextPage = lastItem !== undefined && matches.length > PAGE_SIZE;

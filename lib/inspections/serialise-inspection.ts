@@ -3,23 +3,17 @@ import type { Inspection, Photo, TyreMarkings } from '@treadlight/domain/inspect
 import { computeOverallRating } from '@treadlight/domain/rating';
 import { computeAgeYears } from '@treadlight/domain/tyre-age';
 
-import type { FindingRow } from '../db/schema/findings';
-import type { InspectionRow } from '../db/schema/inspections';
-import type { PhotoRow } from '../db/schema/photos';
-import type { TyreMarkingsRow } from '../db/schema/tyre-markings';
+import type { InspectionWithChildRows } from './inspection-rows';
 
-type ChildRow<Row> = Omit<Row, 'userId' | 'inspectionId' | 'storageId'>;
-
-interface InspectionWithRelations extends InspectionRow {
-  findings: ChildRow<FindingRow>[];
-  photos: ChildRow<PhotoRow>[];
-  markings: ChildRow<TyreMarkingsRow> | null;
-}
+type MarkingRow = InspectionWithChildRows['markingRows'][number];
 
 /** Computes age and rating at `now`, because a tyre can pass the age limit after its inspection. */
-export function serialiseInspection(row: InspectionWithRelations, now: Date): Inspection {
-  const findings = serialiseFindings(row.findings);
-  const markings = row.markings && serialiseMarkings(row.markings, now);
+export function serialiseInspection(row: InspectionWithChildRows, now: Date): Inspection {
+  const findings = row.findingRows.toSorted(
+    (left, right) => FINDING_AREAS.indexOf(left.area) - FINDING_AREAS.indexOf(right.area),
+  );
+  const [markingRow] = row.markingRows;
+  const markings = markingRow ? serialiseMarkings(markingRow, now) : null;
   return {
     id: row.id,
     vehicleId: row.vehicleId,
@@ -34,25 +28,12 @@ export function serialiseInspection(row: InspectionWithRelations, now: Date): In
     countedAgainstAllowance: row.countedAgainstAllowance,
     findings,
     markings,
-    photos: serialisePhotos(row.photos),
+    photos: serialisePhotos(row.photoRows),
     qualityNotes: row.qualityNotes,
   };
 }
 
-function serialiseFindings(rows: ChildRow<FindingRow>[]): Inspection['findings'] {
-  return rows
-    .toSorted((left, right) => FINDING_AREAS.indexOf(left.area) - FINDING_AREAS.indexOf(right.area))
-    .map(({ id, area, severity, summary, confidence, region }) => ({
-      id,
-      area,
-      severity,
-      summary,
-      confidence,
-      region,
-    }));
-}
-
-function serialisePhotos(rows: ChildRow<PhotoRow>[]): Photo[] {
+function serialisePhotos(rows: InspectionWithChildRows['photoRows']): Photo[] {
   return rows
     .toSorted((left, right) => PHOTO_STEPS.indexOf(left.step) - PHOTO_STEPS.indexOf(right.step))
     .map(({ id, step, width, height }) => ({
@@ -66,9 +47,7 @@ function serialisePhotos(rows: ChildRow<PhotoRow>[]): Photo[] {
 }
 
 /** A typed value overrides the detected one. */
-export function resolveMarkingValues(
-  row: Omit<ChildRow<TyreMarkingsRow>, 'regions'>,
-): MarkingValues {
+export function resolveMarkingValues(row: Omit<MarkingRow, 'regions'>): MarkingValues {
   return {
     brand: row.typedBrand ?? row.brand,
     sizeCode: row.typedSizeCode ?? row.sizeCode,
@@ -77,7 +56,7 @@ export function resolveMarkingValues(
   };
 }
 
-function serialiseMarkings(row: ChildRow<TyreMarkingsRow>, now: Date): TyreMarkings {
+function serialiseMarkings(row: MarkingRow, now: Date): TyreMarkings {
   const values = resolveMarkingValues(row);
   return {
     ...values,

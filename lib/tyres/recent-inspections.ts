@@ -4,30 +4,22 @@ import {
   MARKING_WINDOW_SIZE,
   type InspectionMarkings,
 } from '@treadlight/domain/tyres/marking-comparison';
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { sql, type InferColumnsDataTypes, type SQL } from 'drizzle-orm';
 
+import { aliasColumns } from '../db/alias-columns';
 import type { Transaction } from '../db/database';
 import { inspections } from '../db/schema/inspections';
 import { tyreMarkings } from '../db/schema/tyre-markings';
 import { findInspections } from '../inspections/inspection-queries';
+import { MARKING_VALUE_COLUMNS } from '../inspections/inspection-rows';
 import { resolveMarkingValues } from '../inspections/serialise-inspection';
 
 export interface VehicleTimeline extends TyreTimeline {
   vehicleId: string;
 }
 
-// Drizzle takes a left-joined row to be missing if its first column is null.
-const MARKING_VALUE_COLUMNS = {
-  inspectionId: tyreMarkings.inspectionId,
-  brand: tyreMarkings.brand,
-  sizeCode: tyreMarkings.sizeCode,
-  loadSpeed: tyreMarkings.loadSpeed,
-  dotWeekYear: tyreMarkings.dotWeekYear,
-  typedBrand: tyreMarkings.typedBrand,
-  typedSizeCode: tyreMarkings.typedSizeCode,
-  typedLoadSpeed: tyreMarkings.typedLoadSpeed,
-  typedDotWeekYear: tyreMarkings.typedDotWeekYear,
-};
+type RecentMarkingRow = Omit<InspectionMarkings, 'markings'> &
+  InferColumnsDataTypes<typeof MARKING_VALUE_COLUMNS>;
 
 const IS_DONE = sql`history.status = 'done'`;
 const IS_WARNING = sql`history.overall = 'seek_professional'`;
@@ -37,36 +29,41 @@ export function findStatusInspections(
   transaction: Transaction,
   timelines: readonly VehicleTimeline[],
 ): Promise<Inspection[]> {
-  const idQueries = [sql`true`, IS_DONE, IS_WARNING].map((condition) =>
-    buildNewestIdsQuery(condition, 1),
+  const newestIdQueries = [sql`true`, IS_DONE, IS_WARNING].map(
+    (condition) => sql`(
+      select candidate.id from ${buildCandidateTable(condition, 1)}
+      order by fitment.recency limit 1
+    )`,
   );
-  return findInspections(transaction, buildIdCondition(timelines, idQueries));
+  const statusIdsQuery = sql`
+    select unnest(array[${sql.join(newestIdQueries, sql`, `)}]) from ${buildTyreTable(timelines)}`;
+  return findInspections(transaction, sql`${inspections.id} = any(array(${statusIdsQuery}))`);
 }
 
-/** Loads the markings of each tyre's newest `MARKING_WINDOW_SIZE` done inspections. */
+/** Loads the markings of at least each tyre's newest `MARKING_WINDOW_SIZE` done inspections. */
 export async function findRecentMarkings(
   transaction: Transaction,
   timelines: readonly VehicleTimeline[],
 ): Promise<InspectionMarkings[]> {
-  const rows = await transaction
-    .select({
-      id: inspections.id,
-      position: inspections.position,
-      capturedAt: inspections.capturedAt,
-      markings: MARKING_VALUE_COLUMNS,
-    })
-    .from(inspections)
-    .leftJoin(tyreMarkings, eq(tyreMarkings.inspectionId, inspections.id))
-    .where(buildIdCondition(timelines, [buildNewestIdsQuery(IS_DONE, MARKING_WINDOW_SIZE)]));
+  const { rows } = await transaction.execute<RecentMarkingRow>(sql`
+    select recent.id, recent.position, recent.captured_at as "capturedAt",
+      ${aliasColumns(MARKING_VALUE_COLUMNS)}
+    from ${buildTyreTable(timelines)}
+    cross join lateral (
+      select candidate.* from ${buildCandidateTable(IS_DONE, MARKING_WINDOW_SIZE)}
+      order by fitment.recency fetch first ${MARKING_WINDOW_SIZE} rows with ties
+    ) as recent
+    left join ${tyreMarkings} on ${tyreMarkings.inspectionId} = recent.id`);
   return rows.map((row) => ({
-    ...row,
-    capturedAt: row.capturedAt.toISOString(),
-    markings: row.markings && resolveMarkingValues(row.markings),
+    id: row.id,
+    position: row.position,
+    capturedAt: new Date(row.capturedAt).toISOString(),
+    markings: resolveMarkingValues(row),
   }));
 }
 
-/** Matches the ids from `idQueries`, which read `timelines` as the table `tyre`. */
-function buildIdCondition(timelines: readonly VehicleTimeline[], idQueries: SQL[]): SQL {
+/** Defines the table `tyre`, with one row for each of `timelines` and its fitments newest first. */
+function buildTyreTable(timelines: readonly VehicleTimeline[]): SQL {
   const tyreRows = timelines.map(({ vehicleId, fitments }) => {
     const newestFirst = fitments.toReversed();
     return {
@@ -76,31 +73,24 @@ function buildIdCondition(timelines: readonly VehicleTimeline[], idQueries: SQL[
       end_times: newestFirst.map(({ endsAt }) => endsAt ?? 'infinity'),
     };
   });
-  return sql`${inspections.id} = any(array(
-    with tyre as (
-      select * from jsonb_to_recordset(${JSON.stringify(tyreRows)}::jsonb)
-        as (vehicle_id uuid, positions text[], start_times timestamptz[], end_times timestamptz[])
-    )
-    ${sql.join(idQueries, sql` union all `)}
-  ))`;
+  return sql`jsonb_to_recordset(${JSON.stringify(tyreRows)}::jsonb)
+    as tyre (vehicle_id uuid, positions text[], start_times timestamptz[], end_times timestamptz[])`;
 }
 
-/** Probes the index once for each fitment, newest first, until the tyre has `limitPerTyre` ids. */
-function buildNewestIdsQuery(condition: SQL, limitPerTyre: number): SQL {
+/**
+ * Joins each `fitment` of one `tyre` to its newest matching inspections, as `candidate`. A query
+ * that is ordered by `fitment.recency` stops probing the index when it reaches its limit.
+ */
+function buildCandidateTable(condition: SQL, limitPerFitment: number): SQL {
   return sql`
-    select newest.id from tyre, lateral (
-      select candidate.id
-      from unnest(tyre.positions, tyre.start_times, tyre.end_times)
-        with ordinality as fitment (position, starts_at, ends_at, recency),
-        lateral (
-          select history.id, history.captured_at from ${inspections} as history
-          where history.vehicle_id = tyre.vehicle_id and history.position = fitment.position
-            and history.captured_at >= fitment.starts_at and history.captured_at < fitment.ends_at
-            and ${condition}
-          order by history.captured_at desc, history.id desc
-          limit ${limitPerTyre}
-        ) as candidate
-      order by fitment.recency, candidate.captured_at desc, candidate.id desc
-      limit ${limitPerTyre}
-    ) as newest`;
+    unnest(tyre.positions, tyre.start_times, tyre.end_times)
+      with ordinality as fitment (position, starts_at, ends_at, recency)
+    cross join lateral (
+      select history.id, history.position, history.captured_at from ${inspections} as history
+      where history.vehicle_id = tyre.vehicle_id and history.position = fitment.position
+        and history.captured_at >= fitment.starts_at and history.captured_at < fitment.ends_at
+        and ${condition}
+      order by history.captured_at desc, history.id desc
+      limit ${limitPerFitment}
+    ) as candidate`;
 }

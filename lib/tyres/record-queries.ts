@@ -14,22 +14,38 @@ export async function loadTyreRecords(
   transaction: Transaction,
   vehicleId: string,
 ): Promise<TyreRecords> {
-  const readingRows = await transaction
-    .select()
-    .from(depthReadings)
-    .where(eq(depthReadings.vehicleId, vehicleId))
-    .orderBy(depthReadings.measuredAt);
-  const checklistRows = await transaction
-    .select()
-    .from(checklists)
-    .where(eq(checklists.vehicleId, vehicleId))
-    .orderBy(checklists.checkedAt);
   return {
     changes: await loadChanges(transaction, vehicleId),
     confirmations: await loadConfirmations(transaction, [vehicleId]),
-    depthReadings: readingRows.map(serialiseDepthReading),
-    checklists: checklistRows.map(serialiseChecklist),
+    depthReadings: await loadDepthReadings(transaction, vehicleId),
+    checklists: await loadChecklists(transaction, vehicleId),
   };
+}
+
+export async function loadDepthReadings(
+  transaction: Transaction,
+  vehicleId: string,
+): Promise<DepthReading[]> {
+  const { id, position, depthMm, unit, measuredAt, createdAt } = depthReadings;
+  const rows = await transaction
+    .select({ id, position, depthMm, unit, measuredAt, createdAt })
+    .from(depthReadings)
+    .where(eq(depthReadings.vehicleId, vehicleId))
+    .orderBy(measuredAt);
+  return rows.map(serialiseDepthReading);
+}
+
+export async function loadChecklists(
+  transaction: Transaction,
+  vehicleId: string,
+): Promise<Checklist[]> {
+  const { id, answers, checkedAt, createdAt } = checklists;
+  const rows = await transaction
+    .select({ id, answers, checkedAt, createdAt })
+    .from(checklists)
+    .where(eq(checklists.vehicleId, vehicleId))
+    .orderBy(checkedAt);
+  return rows.map(serialiseChecklist);
 }
 
 export async function loadChanges(
@@ -73,7 +89,9 @@ export function serialiseChange(row: typeof tyreChanges.$inferSelect): TyreChang
   };
 }
 
-export function serialiseDepthReading(row: typeof depthReadings.$inferSelect): DepthReading {
+export function serialiseDepthReading(
+  row: Pick<typeof depthReadings.$inferSelect, keyof DepthReading>,
+): DepthReading {
   return {
     id: row.id,
     position: row.position,
@@ -84,7 +102,9 @@ export function serialiseDepthReading(row: typeof depthReadings.$inferSelect): D
   };
 }
 
-export function serialiseChecklist(row: typeof checklists.$inferSelect): Checklist {
+export function serialiseChecklist(
+  row: Pick<typeof checklists.$inferSelect, keyof Checklist>,
+): Checklist {
   return {
     id: row.id,
     answers: row.answers,

@@ -13,7 +13,12 @@ import { loadEntitlement } from '../plans/entitlement';
 import { createNotFoundError } from '../problem-error';
 import { loadVehicleAccess } from '../vehicles/vehicle-access';
 import { findRecentMarkings, findStatusInspections } from './recent-inspections';
-import { loadChanges, loadTyreRecords } from './record-queries';
+import {
+  loadChanges,
+  loadChecklists,
+  loadConfirmations,
+  loadDepthReadings,
+} from './record-queries';
 
 interface TyreHistoryQuery {
   vehicleId: string;
@@ -27,13 +32,20 @@ export async function loadVehicleTyres(
   vehicleId: string,
   shouldIncludeTyre: (tyre: TyreTimeline) => boolean = () => true,
 ): Promise<VehicleTyres> {
-  const records = await loadTyreRecords(transaction, vehicleId);
-  const { timelines } = replayChanges(vehicleId, records.changes);
+  const changes = await loadChanges(transaction, vehicleId);
+  const { timelines } = replayChanges(vehicleId, changes);
   const vehicleTimelines = timelines
     .filter(shouldIncludeTyre)
     .map((timeline) => ({ ...timeline, vehicleId }));
-  const statusInspections = await findStatusInspections(transaction, vehicleTimelines);
-  const recentMarkings = await findRecentMarkings(transaction, vehicleTimelines);
+  const [depthReadings, statusInspections, recentMarkings, checklists, confirmations] =
+    await Promise.all([
+      loadDepthReadings(transaction, vehicleId),
+      findStatusInspections(transaction, vehicleTimelines),
+      findRecentMarkings(transaction, vehicleTimelines),
+      loadChecklists(transaction, vehicleId),
+      loadConfirmations(transaction, [vehicleId]),
+    ]);
+  const records = { changes, depthReadings, checklists, confirmations };
   const vehicleTyres = buildVehicleTyres(vehicleId, records, statusInspections, recentMarkings);
   return { ...vehicleTyres, tyres: vehicleTyres.tyres.filter(shouldIncludeTyre) };
 }

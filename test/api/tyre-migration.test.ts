@@ -12,10 +12,12 @@ import { ROTATION_PATTERNS } from '@treadlight/domain/tyres/rotation-patterns';
 import { findFittedTyre } from '@treadlight/domain/tyres/tyre';
 import { createTyreId } from '@treadlight/domain/tyres/tyre-id';
 import { selectTyreInspections } from '@treadlight/domain/tyres/tyre-status';
+import { desc } from 'drizzle-orm';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { migrateDatabase } from '@/lib/db/migrate';
+import { inspections } from '@/lib/db/schema/inspections';
 import { withUserTransaction, type UserDatabase } from '@/lib/db/transaction';
 import { findInspections } from '@/lib/inspections/inspection-queries';
 import { createTyreChange } from '@/lib/tyres/change-mutations';
@@ -92,7 +94,7 @@ beforeAll(async () => {
   rowsBeforeMigration = await dumpInspectionTables();
   await migrateDatabase(database.url);
   allInspections = await withUserTransaction(context, (transaction) =>
-    findInspections(transaction, undefined),
+    findInspections(transaction, undefined, [desc(inspections.capturedAt)]),
   );
 });
 afterAll(() => database.drop());

@@ -28,4 +28,3 @@ export const findings = pgTable(
     createOwnerPolicy(table.userId),
   ],
 );
-export type FindingRow = typeof findings.$inferSelect;

@@ -25,4 +25,3 @@ export const tyreMarkings = pgTable(
     createOwnerPolicy(table.userId),
   ],
 );
-export type TyreMarkingsRow = typeof tyreMarkings.$inferSelect;
