@@ -1,6 +1,6 @@
 import type { Inspection } from '@treadlight/domain/inspection';
 import type { ReportQuery } from '@treadlight/domain/report';
-import { wasFittedAt } from '@treadlight/domain/tyres/fitment';
+import { wasFittedAt, type TyreTimeline } from '@treadlight/domain/tyres/fitment';
 
 import type { UserContext } from '../context';
 import type { Transaction } from '../db/database';
@@ -10,8 +10,10 @@ import { loadInspection } from '../inspections/inspection-queries';
 import { readOwnedPrintPhotos } from '../photos/read-photo';
 import { loadEntitlement } from '../plans/entitlement';
 import { ProblemError } from '../problem-error';
+import { selectPositionStatuses } from '../tyres/position-statuses';
 import { loadVehicleTyres } from '../tyres/tyre-queries';
-import { loadVehicle } from '../vehicles/vehicle-queries';
+import { loadVehicleAccess } from '../vehicles/vehicle-access';
+import { serialiseVehicle } from '../vehicles/vehicle-queries';
 import { listReportedInspections, renderReport } from './render-report';
 import type { ReportRecords } from './report-content';
 
@@ -47,12 +49,15 @@ async function loadReportRecords(
   inspection: Inspection | null,
 ): Promise<ReportRecords> {
   const { plan } = await loadEntitlement(transaction);
-  const vehicle = await loadVehicle(transaction, vehicleId);
-  const vehicleTyres = await loadVehicleTyres(transaction, vehicleId, (tyre) =>
-    inspection
-      ? wasFittedAt(tyre, inspection.position, inspection.capturedAt)
-      : tyre.position !== null,
+  const vehicleAccess = await loadVehicleAccess(transaction, vehicleId, plan);
+  const isInspected = (tyre: TyreTimeline) =>
+    inspection !== null && wasFittedAt(tyre, inspection.position, inspection.capturedAt);
+  const vehicleTyres = await loadVehicleTyres(
+    transaction,
+    vehicleId,
+    (tyre) => tyre.position !== null || isInspected(tyre),
   );
+  const vehicle = serialiseVehicle(vehicleAccess, selectPositionStatuses(vehicleTyres.tyres));
   return { vehicle, vehicleTyres, plan, inspection };
 }
 

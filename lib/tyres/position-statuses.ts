@@ -1,5 +1,6 @@
 import type { Position } from '@treadlight/domain/position';
-import { replayChanges } from '@treadlight/domain/tyres/fitment';
+import { replayChanges, type TyreTimeline } from '@treadlight/domain/tyres/fitment';
+import { findFittedTyre } from '@treadlight/domain/tyres/tyre';
 import { computeTyreStatus, selectTyreInspections } from '@treadlight/domain/tyres/tyre-status';
 import type { PositionStatus, Vehicle } from '@treadlight/domain/vehicle';
 
@@ -20,20 +21,33 @@ export async function loadPositionStatuses(
     const vehicleInspections = inspections.filter(
       (inspection) => inspection.vehicleId === vehicleId,
     );
-    const buildStatus = (position: Position): PositionStatus => {
-      const tyreInspections = timelines
-        .filter((timeline) => timeline.vehicleId === vehicleId && timeline.position === position)
-        .flatMap((timeline) => selectTyreInspections(timeline, vehicleInspections));
-      return computeTyreStatus(tyreInspections, confirmations);
-    };
-    return {
-      FL: buildStatus('FL'),
-      FR: buildStatus('FR'),
-      RL: buildStatus('RL'),
-      RR: buildStatus('RR'),
-    };
+    const tyres = timelines
+      .filter((timeline) => timeline.vehicleId === vehicleId)
+      .map((timeline) => ({
+        ...timeline,
+        ...computeTyreStatus(selectTyreInspections(timeline, vehicleInspections), confirmations),
+      }));
+    return selectPositionStatuses(tyres);
   }
   return new Map(vehicleIds.map((vehicleId) => [vehicleId, buildPositions(vehicleId)]));
+}
+
+/** `tyres` are one vehicle's and must include the four that are fitted. */
+export function selectPositionStatuses(
+  tyres: readonly (TyreTimeline & PositionStatus)[],
+): Vehicle['positions'] {
+  function selectStatus(position: Position): PositionStatus {
+    const tyre = findFittedTyre(tyres, position);
+    if (!tyre) throw new Error(`tyres has no fitted tyre for position ${position}`);
+    const { latestInspection, unfinishedInspection, standingWarning } = tyre;
+    return { latestInspection, unfinishedInspection, standingWarning };
+  }
+  return {
+    FL: selectStatus('FL'),
+    FR: selectStatus('FR'),
+    RL: selectStatus('RL'),
+    RR: selectStatus('RR'),
+  };
 }
 
 async function loadFittedTimelines(

@@ -12,13 +12,16 @@ export async function loadVehicles(transaction: Transaction): Promise<Vehicle[]>
   const vehicles = await listVehicleAccess(transaction, plan);
   const vehicleIds = vehicles.map(({ id }) => id);
   const positionsByVehicleId = await loadPositionStatuses(transaction, vehicleIds);
-  return vehicles.map((vehicle) => serialiseVehicle(vehicle, positionsByVehicleId));
+  return vehicles.map((vehicle) =>
+    serialiseVehicle(vehicle, getPositions(positionsByVehicleId, vehicle.id)),
+  );
 }
 
 export async function loadVehicle(transaction: Transaction, vehicleId: string): Promise<Vehicle> {
   const { plan } = await loadEntitlement(transaction);
   const vehicle = await loadVehicleAccess(transaction, vehicleId, plan);
-  return serialiseVehicle(vehicle, await loadPositionStatuses(transaction, [vehicle.id]));
+  const positionsByVehicleId = await loadPositionStatuses(transaction, [vehicle.id]);
+  return serialiseVehicle(vehicle, getPositions(positionsByVehicleId, vehicle.id));
 }
 
 /** Plan limits keep the list to one page. */
@@ -30,12 +33,16 @@ export function getVehicle(context: UserDatabase, vehicleId: string): Promise<Ve
   return withUserTransaction(context, (transaction) => loadVehicle(transaction, vehicleId));
 }
 
-function serialiseVehicle(
-  vehicle: VehicleAccess,
+function getPositions(
   positionsByVehicleId: Map<string, Vehicle['positions']>,
-): Vehicle {
-  const positions = positionsByVehicleId.get(vehicle.id);
-  if (!positions) throw new Error(`positionsByVehicleId has no entry for vehicle ${vehicle.id}`);
+  vehicleId: string,
+): Vehicle['positions'] {
+  const positions = positionsByVehicleId.get(vehicleId);
+  if (!positions) throw new Error(`positionsByVehicleId has no entry for vehicle ${vehicleId}`);
+  return positions;
+}
+
+export function serialiseVehicle(vehicle: VehicleAccess, positions: Vehicle['positions']): Vehicle {
   return {
     id: vehicle.id,
     nickname: vehicle.nickname,
