@@ -51,5 +51,5 @@ export async function renderReport(content: ReportContent): Promise<Uint8Array<A
   const userText = JSON.stringify([vehicle, vehicleTyres, inspection]);
   const fonts = await embedReportFonts(document, userText);
   drawSections(document, fonts, sections, `${reportName} · ${dateFormat.format(now)}`);
-  return new Uint8Array(await document.save());
+  return new Uint8Array(await document.save({ objectsPerTick: Infinity }));
 }

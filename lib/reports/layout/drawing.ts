@@ -1,21 +1,20 @@
-// PDFPage's drawText and drawRectangle shape each string and parse an SVG path on every call, which
-// takes several times as long as these operators.
+// PDFPage's drawing methods shape each string and parse an SVG path on every call, and write numbers
+// with up to 17 digits. These operators take a fraction of that time.
 import {
   beginText,
   endText,
   fill,
-  moveText,
   PDFHexString,
-  PDFName,
-  rectangle,
-  setFillingColor,
-  setFontAndSize,
+  PDFOperator,
+  PDFOperatorNames,
   showText,
   type PDFPage,
   type RGB,
 } from '@cantoo/pdf-lib';
 
 import type { TextRun } from './line-breaking';
+
+const ROUNDING_FACTOR = 1000;
 
 interface Placement {
   x: number;
@@ -27,21 +26,36 @@ export function fillRectangle(
   page: PDFPage,
   { x, y, width, height, color }: Placement & { width: number; height: number },
 ): void {
-  page.pushOperators(setFillingColor(color), rectangle(x, y, width, height), fill());
+  page.pushOperators(
+    createFillColorOperator(color),
+    PDFOperator.of(PDFOperatorNames.AppendRectangle, [x, y, width, height].map(formatOperand)),
+    fill(),
+  );
 }
 
 export function drawTextRun(
   page: PDFPage,
-  { font: { pdfFont }, glyphCodes }: TextRun,
+  { font: { pdfFont, resourceName }, glyphCodes }: TextRun,
   { x, y, size, color }: Placement & { size: number },
 ): void {
-  page.node.setFontDictionary(PDFName.of(pdfFont.name), pdfFont.ref);
+  page.node.setFontDictionary(resourceName, pdfFont.ref);
   page.pushOperators(
     beginText(),
-    setFillingColor(color),
-    setFontAndSize(pdfFont.name, size),
-    moveText(x, y),
+    createFillColorOperator(color),
+    PDFOperator.of(PDFOperatorNames.SetFontAndSize, [resourceName, formatOperand(size)]),
+    PDFOperator.of(PDFOperatorNames.MoveText, [x, y].map(formatOperand)),
     showText(PDFHexString.of(glyphCodes)),
     endText(),
   );
+}
+
+function createFillColorOperator({ red, green, blue }: RGB): PDFOperator {
+  return PDFOperator.of(
+    PDFOperatorNames.NonStrokingColorRgb,
+    [red, green, blue].map(formatOperand),
+  );
+}
+
+function formatOperand(value: number): string {
+  return String(Math.round(value * ROUNDING_FACTOR) / ROUNDING_FACTOR);
 }

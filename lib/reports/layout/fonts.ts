@@ -1,4 +1,5 @@
-import type { PDFDocument, PDFFont } from '@cantoo/pdf-lib';
+import type { Font } from '@cantoo/fontkit';
+import { PDFName, type PDFDocument, type PDFFont } from '@cantoo/pdf-lib';
 
 import { loadFontFile } from './font-files';
 import type { FontRole } from './theme';
@@ -12,6 +13,7 @@ interface ShapedGrapheme {
 
 export interface EmbeddedFont {
   pdfFont: PDFFont;
+  resourceName: PDFName;
   codePoints: ReadonlySet<number>;
   shapeGrapheme(grapheme: string): ShapedGrapheme;
 }
@@ -65,14 +67,21 @@ async function embedFont(document: PDFDocument, fileName: string): Promise<Embed
   const shapedGraphemes = new Map<string, ShapedGrapheme>();
   return {
     pdfFont,
+    resourceName: PDFName.of(pdfFont.name),
     codePoints,
     shapeGrapheme(grapheme) {
       const shapedGrapheme = shapedGraphemes.get(grapheme) ?? {
         glyphCodes: pdfFont.encodeText(grapheme).asString(),
-        unitWidth: pdfFont.widthOfTextAtSize(grapheme, 1),
+        unitWidth: measureUnitWidth(parsedFont, grapheme),
       };
       shapedGraphemes.set(grapheme, shapedGrapheme);
       return shapedGrapheme;
     },
   };
+}
+
+/** Unlike `PDFFont.widthOfTextAtSize`, does not shape `text` a second time. */
+function measureUnitWidth(font: Font, text: string): number {
+  const glyphs = font.glyphsForString(text);
+  return glyphs.reduce((sum, { advanceWidth }) => sum + advanceWidth, 0) / font.unitsPerEm;
 }
