@@ -1,4 +1,4 @@
-import { access, constants, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { access, constants, mkdir, readFile, unlink, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { getErrorCode } from '../logging/serialise-error';
@@ -17,6 +17,13 @@ export async function openDirectoryPhotoStore(rootDirectory: string): Promise<Ph
     return access(rootDirectory, constants.R_OK | constants.W_OK);
   }
 
+  /** Rethrows `error` unless it reports a missing file under a healthy root. */
+  async function ignoreMissingFile(error: unknown): Promise<null> {
+    if (getErrorCode(error) !== 'ENOENT') throw error;
+    await checkHealth();
+    return null;
+  }
+
   await checkHealth();
 
   return {
@@ -29,23 +36,13 @@ export async function openDirectoryPhotoStore(rootDirectory: string): Promise<Ph
       await writeFile(filePath, jpeg, { mode: FILE_MODE, flush: true });
     },
 
-    async readPhoto(storageId, variant) {
-      try {
-        return await readFile(getFilePath(storageId, variant));
-      } catch (error) {
-        if (getErrorCode(error) !== 'ENOENT') throw error;
-        await checkHealth();
-        return null;
-      }
+    readPhoto(storageId, variant) {
+      return readFile(getFilePath(storageId, variant)).catch(ignoreMissingFile);
     },
 
     async deletePhoto(storageId) {
-      await checkHealth();
-      await Promise.all(
-        PHOTO_VARIANTS.map((variant) => rm(getFilePath(storageId, variant), { force: true })),
-      );
-      // `force` also hides a root that disappeared after the first check.
-      await checkHealth();
+      const filePaths = PHOTO_VARIANTS.map((variant) => getFilePath(storageId, variant));
+      await Promise.all(filePaths.map((filePath) => unlink(filePath).catch(ignoreMissingFile)));
     },
   };
 }
