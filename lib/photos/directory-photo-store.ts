@@ -4,7 +4,7 @@ import path from 'node:path';
 import { getErrorCode } from '../logging/serialise-error';
 import { getPhotoKey, PHOTO_VARIANTS, type PhotoStore, type PhotoVariant } from './photo-store';
 
-const DIRECTORY_OPTIONS = { recursive: true, mode: 0o700 };
+const DIRECTORY_MODE = 0o700;
 const FILE_MODE = 0o600;
 
 export async function openDirectoryPhotoStore(rootDirectory: string): Promise<PhotoStore> {
@@ -17,7 +17,7 @@ export async function openDirectoryPhotoStore(rootDirectory: string): Promise<Ph
     return access(rootDirectory, constants.R_OK | constants.W_OK);
   }
 
-  /** Rethrows `error` unless it reports a missing file under a healthy root. */
+  /** A file counts as missing only if the root is healthy both before and after the operation. */
   async function ignoreMissingFile(error: unknown): Promise<null> {
     if (getErrorCode(error) !== 'ENOENT') throw error;
     await checkHealth();
@@ -30,19 +30,29 @@ export async function openDirectoryPhotoStore(rootDirectory: string): Promise<Ph
     checkHealth,
 
     async writePhoto(storageId, variant, jpeg) {
-      await checkHealth();
       const filePath = getFilePath(storageId, variant);
-      await mkdir(path.dirname(filePath), DIRECTORY_OPTIONS);
+      await createSubdirectory(path.dirname(filePath));
       await writeFile(filePath, jpeg, { mode: FILE_MODE, flush: true });
     },
 
-    readPhoto(storageId, variant) {
+    async readPhoto(storageId, variant) {
+      await checkHealth();
       return readFile(getFilePath(storageId, variant)).catch(ignoreMissingFile);
     },
 
     async deletePhoto(storageId) {
+      await checkHealth();
       const filePaths = PHOTO_VARIANTS.map((variant) => getFilePath(storageId, variant));
       await Promise.all(filePaths.map((filePath) => unlink(filePath).catch(ignoreMissingFile)));
     },
   };
+}
+
+/** Not recursive, so that it cannot recreate the root. */
+async function createSubdirectory(directory: string): Promise<void> {
+  try {
+    await mkdir(directory, DIRECTORY_MODE);
+  } catch (error) {
+    if (getErrorCode(error) !== 'EEXIST') throw error;
+  }
 }
