@@ -57,7 +57,8 @@ async function loadReportRecords(
     vehicleId,
     (tyre) => tyre.position !== null || isInspected(tyre),
   );
-  const vehicle = serialiseVehicle(vehicleAccess, selectPositionStatuses(vehicleTyres.tyres));
+  const positions = selectPositionStatuses(vehicleTyres.tyres);
+  const vehicle = serialiseVehicle({ ...vehicleAccess, positions });
   return { vehicle, vehicleTyres, plan, inspection };
 }
 

@@ -1,18 +1,19 @@
 import type { Position } from '@treadlight/domain/position';
 import { replayChanges, type TyreTimeline } from '@treadlight/domain/tyres/fitment';
 import { findFittedTyre } from '@treadlight/domain/tyres/tyre';
-import { computeTyreStatus, selectTyreInspections } from '@treadlight/domain/tyres/tyre-status';
+import { computeTyreStatus, groupInspectionsByTyre } from '@treadlight/domain/tyres/tyre-status';
 import type { PositionStatus, Vehicle } from '@treadlight/domain/vehicle';
 
 import type { Transaction } from '../db/database';
 import { findStatusInspections, type VehicleTimeline } from './recent-inspections';
 import { loadConfirmations, selectChangeRows, serialiseChange } from './record-queries';
 
-/** Maps each vehicle id to the status of the tyre that is fitted at each position now. */
-export async function loadPositionStatuses(
+/** Adds to each of `vehicles` the status of the tyre that is fitted at each position now. */
+export async function addPositionStatuses<Item extends { id: string }>(
   transaction: Transaction,
-  vehicleIds: string[],
-): Promise<Map<string, Vehicle['positions']>> {
+  vehicles: readonly Item[],
+): Promise<(Item & Pick<Vehicle, 'positions'>)[]> {
+  const vehicleIds = vehicles.map(({ id }) => id);
   const timelines = await loadFittedTimelines(transaction, vehicleIds);
   const inspections = await findStatusInspections(transaction, timelines);
   const confirmations = await loadConfirmations(transaction, vehicleIds);
@@ -21,15 +22,15 @@ export async function loadPositionStatuses(
     const vehicleInspections = inspections.filter(
       (inspection) => inspection.vehicleId === vehicleId,
     );
-    const tyres = timelines
-      .filter((timeline) => timeline.vehicleId === vehicleId)
-      .map((timeline) => ({
-        ...timeline,
-        ...computeTyreStatus(selectTyreInspections(timeline, vehicleInspections), confirmations),
-      }));
+    const vehicleTimelines = timelines.filter((timeline) => timeline.vehicleId === vehicleId);
+    const inspectionsByTyreId = groupInspectionsByTyre(vehicleTimelines, vehicleInspections);
+    const tyres = vehicleTimelines.map((timeline) => ({
+      ...timeline,
+      ...computeTyreStatus(inspectionsByTyreId.get(timeline.id) ?? [], confirmations),
+    }));
     return selectPositionStatuses(tyres);
   }
-  return new Map(vehicleIds.map((vehicleId) => [vehicleId, buildPositions(vehicleId)]));
+  return vehicles.map((vehicle) => ({ ...vehicle, positions: buildPositions(vehicle.id) }));
 }
 
 /** `tyres` are one vehicle's and must include the four that are fitted. */

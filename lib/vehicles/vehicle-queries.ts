@@ -2,26 +2,22 @@ import type { Page } from '@treadlight/domain/page';
 import type { Vehicle } from '@treadlight/domain/vehicle';
 
 import type { Transaction } from '../db/database';
+import { getSingleRow } from '../db/rows';
 import { withUserTransaction, type UserDatabase } from '../db/transaction';
 import { loadEntitlement } from '../plans/entitlement';
-import { loadPositionStatuses } from '../tyres/position-statuses';
+import { addPositionStatuses } from '../tyres/position-statuses';
 import { listVehicleAccess, loadVehicleAccess, type VehicleAccess } from './vehicle-access';
 
 export async function loadVehicles(transaction: Transaction): Promise<Vehicle[]> {
   const { plan } = await loadEntitlement(transaction);
   const vehicles = await listVehicleAccess(transaction, plan);
-  const vehicleIds = vehicles.map(({ id }) => id);
-  const positionsByVehicleId = await loadPositionStatuses(transaction, vehicleIds);
-  return vehicles.map((vehicle) =>
-    serialiseVehicle(vehicle, getPositions(positionsByVehicleId, vehicle.id)),
-  );
+  return (await addPositionStatuses(transaction, vehicles)).map(serialiseVehicle);
 }
 
 export async function loadVehicle(transaction: Transaction, vehicleId: string): Promise<Vehicle> {
   const { plan } = await loadEntitlement(transaction);
   const vehicle = await loadVehicleAccess(transaction, vehicleId, plan);
-  const positionsByVehicleId = await loadPositionStatuses(transaction, [vehicle.id]);
-  return serialiseVehicle(vehicle, getPositions(positionsByVehicleId, vehicle.id));
+  return serialiseVehicle(getSingleRow(await addPositionStatuses(transaction, [vehicle])));
 }
 
 /** Plan limits keep the list to one page. */
@@ -33,16 +29,7 @@ export function getVehicle(context: UserDatabase, vehicleId: string): Promise<Ve
   return withUserTransaction(context, (transaction) => loadVehicle(transaction, vehicleId));
 }
 
-function getPositions(
-  positionsByVehicleId: Map<string, Vehicle['positions']>,
-  vehicleId: string,
-): Vehicle['positions'] {
-  const positions = positionsByVehicleId.get(vehicleId);
-  if (!positions) throw new Error(`positionsByVehicleId has no entry for vehicle ${vehicleId}`);
-  return positions;
-}
-
-export function serialiseVehicle(vehicle: VehicleAccess, positions: Vehicle['positions']): Vehicle {
+export function serialiseVehicle(vehicle: VehicleAccess & Pick<Vehicle, 'positions'>): Vehicle {
   return {
     id: vehicle.id,
     nickname: vehicle.nickname,
@@ -53,6 +40,6 @@ export function serialiseVehicle(vehicle: VehicleAccess, positions: Vehicle['pos
     createdAt: vehicle.createdAt.toISOString(),
     updatedAt: vehicle.updatedAt.toISOString(),
     isReadOnly: vehicle.isReadOnly,
-    positions,
+    positions: vehicle.positions,
   };
 }

@@ -13,11 +13,14 @@ export function groupInspectionsByTyre<Item extends InspectionKey>(
   tyres: readonly TyreTimeline[],
   inspections: readonly Item[],
 ): Map<TyreId, Item[]> {
-  const newestFirst = [...inspections].sort(
-    (first, second) =>
-      compareTimes(second.capturedAt, first.capturedAt) || second.id.localeCompare(first.id),
-  );
-  return groupByTyre(tyres, newestFirst, ({ capturedAt }) => capturedAt);
+  const inspectionsByTyreId = groupByTyre(tyres, inspections, ({ capturedAt }) => capturedAt);
+  for (const tyreInspections of inspectionsByTyreId.values()) {
+    tyreInspections.sort(
+      (first, second) =>
+        compareTimes(second.capturedAt, first.capturedAt) || second.id.localeCompare(first.id),
+    );
+  }
+  return inspectionsByTyreId;
 }
 
 /** Selects one tyre's inspections, newest first, from `inspections` of its vehicle. */
